@@ -1,0 +1,30 @@
+const KILOBYTE = 1024;
+const MEGABYTE = 1024 * KILOBYTE;
+
+export const CONNECT_TIMEOUT_MS = 15_000;
+export const SEARCH_DEBOUNCE_MS = 150;
+
+export const MAX_NAME_LENGTH = 40;
+export const MIN_EDITOR_FONT_SIZE = 10;
+export const MAX_EDITOR_FONT_SIZE = 24;
+
+/** Applies to a script and to a command. */
+export const MAX_SCRIPT_BYTES = MEGABYTE;
+export const MAX_HISTORY_ENTRIES = 500;
+export const MAX_SCROLLBACK_LINES = 50_000;
+export const MAX_SCROLLBACK_BYTES = 16 * MEGABYTE;
+
+export const MAX_SSH_PACKET_BYTES = 256 * KILOBYTE;
+export const MAX_PSRP_MESSAGE_BYTES = 32 * MEGABYTE;
+export const MAX_XML_DEPTH = 100;
+
+export const MAX_PRIVATE_KEY_BYTES = 64 * KILOBYTE;
+export const MAX_HELP_FILE_BYTES = 20 * MEGABYTE;
+export const MAX_FEED_BYTES = 5 * MEGABYTE;
+export const MAX_REFERENCE_BUNDLE_BYTES = 64 * MEGABYTE;
+
+/** Android cannot read back an AsyncStorage value of about 2 MB, although the write succeeds. */
+export const MAX_STORED_VALUE_BYTES = 1.5 * MEGABYTE;
+export const MAX_STORAGE_BYTES = 256 * MEGABYTE;
+/** Some iOS releases refuse a keychain value above 2,048 bytes. */
+export const MAX_SECRET_CHUNK_BYTES = 2000;

@@ -1,0 +1,13 @@
+import { z } from 'zod';
+
+/** The `extra` object of app.config.ts. */
+export const appConfigurationSchema = z.object({
+  appVersion: z.string(),
+  referenceBundleUrl: z.url().optional(),
+  blogFeedUrl: z.url(),
+  socialFeedUrl: z.url(),
+  oneDriveClientId: z.string().optional(),
+  dropboxClientId: z.string().optional(),
+});
+
+export type AppConfiguration = z.infer<typeof appConfigurationSchema>;

@@ -1,0 +1,35 @@
+import type { AppConfiguration } from './AppConfiguration';
+import type { FileService } from './FileService';
+import type { RemoteSession } from './remote/RemoteSession';
+import type { KeyValueStore } from './storage/KeyValueStore';
+import type { SecretStore } from './storage/SecretStore';
+import type { Server } from './storage/serverSchema';
+
+export interface NetworkStatus {
+  /** True on any network, including a LAN or VPN without internet access. Servers need only this. */
+  isConnected: boolean;
+  /** Cloud storage, feeds and the reference download need this. */
+  isInternetReachable: boolean;
+}
+
+export interface NetworkMonitor {
+  /** Reports the current status, then each change. Returns a function that unsubscribes. */
+  subscribe(listener: (status: NetworkStatus) => void): () => void;
+}
+
+export type HapticKind = 'selection' | 'success' | 'error';
+
+/** Everything that an entry point hands to the app. */
+export interface AppServices {
+  configuration: AppConfiguration;
+  keyValueStore: KeyValueStore;
+  secretStore: SecretStore;
+  files: FileService;
+  network: NetworkMonitor;
+  /** Response bodies can be read as streams. */
+  fetch: typeof fetch;
+  createSession: (server: Server) => RemoteSession;
+  copyText: (text: string) => Promise<void>;
+  openWebPage: (url: string) => Promise<void>;
+  playHaptic: (kind: HapticKind) => void;
+}

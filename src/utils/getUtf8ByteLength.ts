@@ -1,0 +1,5 @@
+const encoder = new TextEncoder();
+
+export function getUtf8ByteLength(text: string): number {
+  return encoder.encode(text).length;
+}
