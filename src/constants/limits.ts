@@ -13,6 +13,15 @@ export const MAX_SCRIPT_BYTES = MEGABYTE;
 export const MAX_HISTORY_ENTRIES = 500;
 export const MAX_SCROLLBACK_LINES = 50_000;
 export const MAX_SCROLLBACK_BYTES = 16 * MEGABYTE;
+/** A longer output line is shown as several rows, because laying out one huge text view blocks the UI thread. */
+export const MAX_OUTPUT_ROW_LENGTH = 1000;
+export const MAX_PROGRESS_ACTIVITIES = 4;
+export const OUTPUT_FLUSH_INTERVAL_MS = 80;
+/** The Console offers Disconnect when a command is still running this long after Stop. */
+export const INTERRUPT_TIMEOUT_MS = 3000;
+/** JSON escapes a code unit to at most 6 bytes, so these keep a history list and a chunk within one stored value. */
+export const MAX_INLINE_HISTORY_LENGTH = 256;
+export const HISTORY_CHUNK_LENGTH = 200_000;
 
 export const MAX_SSH_PACKET_BYTES = 256 * KILOBYTE;
 export const MAX_PSRP_MESSAGE_BYTES = 32 * MEGABYTE;
