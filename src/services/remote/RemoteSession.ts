@@ -1,3 +1,5 @@
+import type { EventEmitter } from 'eventemitter3';
+
 import type { Server, StartMethod, TrustedHostKey } from '../storage/serverSchema';
 import type { SessionFailure } from './SessionFailure';
 import type { SessionPrompt } from './SessionPrompt';
@@ -86,7 +88,7 @@ export interface SessionQueries {
 }
 
 /** One connection to one server. A session connects once; reconnecting creates another. */
-export interface RemoteSession {
+export interface RemoteSession extends Pick<EventEmitter<RemoteSessionEvents>, 'on' | 'off'> {
   /** `null` while not connected, and where the transport or the language mode does not allow queries. */
   readonly queries: SessionQueries | null;
   /** Rejects with a SessionError. `jumpHosts` is ordered from the phone to the server. */
@@ -100,6 +102,4 @@ export interface RemoteSession {
   checkConnection(): void;
   /** Also cancels a pending `connect`. */
   close(): Promise<void>;
-  on<Name extends keyof RemoteSessionEvents>(name: Name, listener: RemoteSessionEvents[Name]): unknown;
-  off<Name extends keyof RemoteSessionEvents>(name: Name, listener: RemoteSessionEvents[Name]): unknown;
 }
