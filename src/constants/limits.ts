@@ -5,6 +5,7 @@ export const CONNECT_TIMEOUT_MS = 15_000;
 export const SEARCH_DEBOUNCE_MS = 150;
 
 export const MAX_NAME_LENGTH = 40;
+export const MAX_SCRIPT_NAME_LENGTH = 100;
 export const MIN_EDITOR_FONT_SIZE = 10;
 export const MAX_EDITOR_FONT_SIZE = 24;
 

@@ -1,5 +1,7 @@
 import 'react-native-gesture-handler/jestSetup';
 
+import { TextDecoder } from 'node:util';
+
 jest.mock('react-native-worklets', () => jest.requireActual<object>('react-native-worklets/src/mock'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual<object>('react-native-keyboard-controller/jest'),
@@ -8,3 +10,6 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+
+// Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder too, and jest-expo installs a UTF-8-only one.
+Object.assign(globalThis, { TextDecoder });

@@ -1,0 +1,52 @@
+import { z } from 'zod';
+
+/** WHATWG labels. Each decodes and encodes without loss, so a script needs no second copy of its bytes. */
+export const encodingNameSchema = z.enum([
+  'utf-8',
+  'utf-16le',
+  'utf-16be',
+  'windows-1250',
+  'windows-1251',
+  'windows-1252',
+  'windows-1253',
+  'windows-1254',
+  'windows-1255',
+  'windows-1256',
+  'windows-1257',
+  'windows-1258',
+  'windows-874',
+  'ibm866',
+]);
+
+const scriptEncodingSchema = z.object({ name: encodingNameSchema, hasByteOrderMark: z.boolean() });
+
+const cloudLinkSchema = z.object({
+  accountId: z.string(),
+  remotePath: z.string(),
+  remoteRevision: z.string(),
+  /** The script's `contentVersion` that `remoteRevision` holds. */
+  syncedContentVersion: z.int(),
+});
+
+/** Locates a text that is split over several records. */
+export const storedTextSchema = z.object({ contentVersion: z.int().min(1), chunkCount: z.int().min(0) });
+
+/** A script without its body, which ScriptRepository stores under keys of its own. */
+export const scriptSchema = storedTextSchema.extend({
+  id: z.uuid(),
+  name: z.string().min(1),
+  synopsis: z.string(),
+  /** The size of the file, without its byte order mark. */
+  byteCount: z.int().min(0),
+  encoding: scriptEncodingSchema,
+  isPinned: z.boolean(),
+  createdAt: z.iso.datetime(),
+  updatedAt: z.iso.datetime(),
+  cloudLink: cloudLinkSchema.optional(),
+});
+
+export type Script = z.infer<typeof scriptSchema>;
+export type ScriptEncoding = z.infer<typeof scriptEncodingSchema>;
+export type EncodingName = z.infer<typeof encodingNameSchema>;
+export type CloudLink = z.infer<typeof cloudLinkSchema>;
+export type StoredText = z.infer<typeof storedTextSchema>;
