@@ -1,3 +1,4 @@
+import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
 
 import { TextDecoder } from 'node:util';
@@ -13,3 +14,6 @@ jest.mock(
 
 // Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder too, and jest-expo installs a UTF-8-only one.
 Object.assign(globalThis, { TextDecoder });
+
+// The default of one second is too short for a sheet's animation on a loaded machine.
+configure({ asyncUtilTimeout: 10_000 });

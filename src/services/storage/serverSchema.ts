@@ -1,5 +1,7 @@
 import { z } from 'zod';
 
+export const portSchema = z.int().min(1).max(65_535);
+
 const trustedHostKeySchema = z.object({
   /** The key type, such as `ssh-ed25519`. */
   keyType: z.string(),
@@ -13,7 +15,7 @@ export const serverSchema = z.object({
   name: z.string().min(1),
   host: z.string().min(1),
   protocol: z.enum(['web', 'ssh']),
-  port: z.int().min(1).max(65_535),
+  port: portSchema,
   username: z.string().min(1),
   authMethod: z.enum(['password', 'key']),
   /** Refers to a password, or to an unencrypted private key in OpenSSH format. */

@@ -1,0 +1,16 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+
+import { navigatorOptions } from './navigatorOptions';
+import type { RootStackParams } from './routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<RootStackParams>();
+
+export function RootNavigator(): ReactElement {
+  return (
+    <Stack.Navigator {...navigatorOptions}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+    </Stack.Navigator>
+  );
+}

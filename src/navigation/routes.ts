@@ -1,0 +1,32 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+
+export type ReferenceStackParams = {
+  ReferenceHome: undefined;
+};
+
+export type MoreStackParams = {
+  MoreHome: undefined;
+};
+
+export type TabParams = {
+  Servers: undefined;
+  Scripts: undefined;
+  Reference: NavigatorScreenParams<ReferenceStackParams> | undefined;
+  More: NavigatorScreenParams<MoreStackParams> | undefined;
+};
+
+/** Screens of the root stack cover the tab bar. */
+export type RootStackParams = {
+  Tabs: NavigatorScreenParams<TabParams> | undefined;
+};
+
+export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation through this namespace.
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging requires an interface.
+    interface RootParamList extends RootStackParams {}
+  }
+}

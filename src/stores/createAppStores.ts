@@ -1,0 +1,50 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import type { AppServices } from '@/services/AppServices';
+import { migrateStorage } from '@/services/storage/migrateStorage';
+import { RecordStorage } from '@/services/storage/RecordStorage';
+import { SecretRepository } from '@/services/storage/SecretRepository';
+import { ServerRepository } from '@/services/storage/ServerRepository';
+
+import { createNetworkStore, type NetworkStore } from './networkStore';
+import { createServersStore, type ServersStore } from './serversStore';
+import { createSettingsStore, type SettingsStore } from './settingsStore';
+import { createToastStore, type ToastStore } from './toastStore';
+
+export interface AppStores {
+  /** The keys of the records that failed their schema since launch. */
+  unreadableKeys: StoreApi<ReadonlySet<string>>;
+  toast: ToastStore;
+  network: NetworkStore;
+  settings: SettingsStore;
+  servers: ServersStore;
+}
+
+/** Migrates storage and loads what the first screen needs. Other stores load when their screens open. */
+export async function createAppStores(services: AppServices): Promise<AppStores> {
+  const unreadableKeys = createStore<ReadonlySet<string>>(() => new Set());
+  const storage = new RecordStorage(services.keyValueStore, (key) =>
+    unreadableKeys.setState((keys) => new Set(keys).add(key), true),
+  );
+  const secrets = new SecretRepository(storage, services.secretStore);
+  await migrateStorage(storage);
+
+  const toast = createToastStore();
+  const network = createNetworkStore(services.network);
+  const settings = createSettingsStore(storage);
+  const servers = createServersStore(new ServerRepository(storage, secrets));
+
+  await Promise.all([
+    secrets.deleteOrphanedSecrets(),
+    settings.getState().loadSettings(),
+    servers.getState().loadServers(),
+  ]);
+
+  return {
+    unreadableKeys,
+    toast,
+    network,
+    settings,
+    servers,
+  };
+}
