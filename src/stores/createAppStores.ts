@@ -3,10 +3,12 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AppServices } from '@/services/AppServices';
 import { migrateStorage } from '@/services/storage/migrateStorage';
 import { RecordStorage } from '@/services/storage/RecordStorage';
+import { ScriptRepository } from '@/services/storage/ScriptRepository';
 import { SecretRepository } from '@/services/storage/SecretRepository';
 import { ServerRepository } from '@/services/storage/ServerRepository';
 
 import { createNetworkStore, type NetworkStore } from './networkStore';
+import { createScriptsStore, type ScriptsStore } from './scriptsStore';
 import { createServersStore, type ServersStore } from './serversStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createToastStore, type ToastStore } from './toastStore';
@@ -18,6 +20,7 @@ export interface AppStores {
   network: NetworkStore;
   settings: SettingsStore;
   servers: ServersStore;
+  scripts: ScriptsStore;
 }
 
 /** Migrates storage and loads what the first screen needs. Other stores load when their screens open. */
@@ -33,6 +36,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const network = createNetworkStore(services.network);
   const settings = createSettingsStore(storage);
   const servers = createServersStore(new ServerRepository(storage, secrets));
+  const scripts = createScriptsStore(new ScriptRepository(storage));
 
   await Promise.all([
     secrets.deleteOrphanedSecrets(),
@@ -40,11 +44,15 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     servers.getState().loadServers(),
   ]);
 
+  // The first screen does not wait for this. Every action of the store does.
+  void scripts.getState().loadScripts();
+
   return {
     unreadableKeys,
     toast,
     network,
     settings,
     servers,
+    scripts,
   };
 }

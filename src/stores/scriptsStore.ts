@@ -1,0 +1,176 @@
+import pLimit from 'p-limit';
+import { v4 as createUuid } from 'uuid';
+import { createStore, type StoreApi } from 'zustand';
+
+import { getScriptSynopsis } from '@/powershell/getScriptSynopsis';
+import {
+  DEFAULT_SCRIPT_ENCODING,
+  encodeScriptFile,
+  measureScript,
+  type ScriptContent,
+} from '@/services/scripts/scriptFile';
+import { createUniqueScriptName } from '@/services/scripts/scriptName';
+import type { ScriptDraft, ScriptRepository } from '@/services/storage/ScriptRepository';
+import type { CloudLink, Script } from '@/services/storage/scriptSchema';
+import { UserFacingError } from '@/utils/UserFacingError';
+
+/** The cloud file that some content came from. */
+type CloudSource = Omit<CloudLink, 'syncedContentVersion'>;
+
+interface NewScript extends Partial<ScriptContent> {
+  name: string;
+  isPinned?: boolean;
+  cloudSource?: CloudSource;
+}
+
+interface ScriptsState {
+  loadStatus: 'loading' | 'ready' | 'failed';
+  /** Sorted by name. */
+  scripts: Script[];
+  loadScripts: () => Promise<void>;
+  /** A taken name gets a suffix. For a file, spread the result of `decodeScriptFile` into the argument. */
+  createScript: (newScript: NewScript) => Promise<Script>;
+  readScript: (scriptId: string) => Promise<{ script: Script; body: string }>;
+  /** `bytes` is the file of `script.contentVersion`. */
+  readScriptFile: (scriptId: string) => Promise<{ script: Script; bytes: Uint8Array }>;
+  /** Replaces the body and discards the draft. With `cloudSource`, the script is in sync with that cloud file. */
+  saveScript: (scriptId: string, content: ScriptContent, cloudSource?: CloudSource) => Promise<Script>;
+  renameScript: (scriptId: string, name: string) => Promise<Script>;
+  duplicateScript: (scriptId: string) => Promise<Script>;
+  deleteScript: (scriptId: string) => Promise<void>;
+  setPinned: (scriptId: string, isPinned: boolean) => Promise<Script>;
+  setCloudLink: (scriptId: string, cloudLink: CloudLink | undefined) => Promise<Script>;
+  readDraft: (scriptId: string) => Promise<ScriptDraft | null>;
+  saveDraft: (scriptId: string, text: string) => Promise<void>;
+  discardDraft: (scriptId: string) => Promise<void>;
+}
+
+export type ScriptsStore = StoreApi<ScriptsState>;
+
+export function hasChangesNotUploaded({ cloudLink, contentVersion }: Script): boolean {
+  return cloudLink !== undefined && cloudLink.syncedContentVersion !== contentVersion;
+}
+
+export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
+  // One operation at a time keeps names unique, and keeps a read away from a body that a save is replacing.
+  const enqueue = pLimit(1);
+
+  return createStore<ScriptsState>((set, get) => {
+    function getScript(scriptId: string): Script {
+      const script = get().scripts.find(({ id }) => id === scriptId);
+      if (!script) throw new UserFacingError('This script is no longer on this phone.');
+      return script;
+    }
+
+    function listOtherScripts(scriptId?: string): Script[] {
+      return get().scripts.filter(({ id }) => id !== scriptId);
+    }
+
+    function getAvailableName(name: string, scriptId?: string): string {
+      const takenNames = listOtherScripts(scriptId).map((script) => script.name);
+      return createUniqueScriptName(name, takenNames);
+    }
+
+    function publishScript(script: Script): Script {
+      set({ scripts: sortByName([...listOtherScripts(script.id), script]) });
+      return script;
+    }
+
+    function updateScript(scriptId: string, getChanges: () => Partial<Script>): Promise<Script> {
+      return enqueue(async () => {
+        const script = { ...getScript(scriptId), ...getChanges() };
+        await repository.writeScript(script);
+        return publishScript(script);
+      });
+    }
+
+    return {
+      loadStatus: 'loading',
+      scripts: [],
+
+      loadScripts: () =>
+        enqueue(async () => {
+          try {
+            set({ scripts: sortByName(await repository.listScripts()), loadStatus: 'ready' });
+            await repository.removeOrphanedTexts();
+          } catch {
+            set({ loadStatus: 'failed' });
+          }
+        }),
+
+      createScript: ({ name, body = '', encoding = DEFAULT_SCRIPT_ENCODING, isPinned = false, cloudSource }) =>
+        enqueue(async () => {
+          const contentFields = getContentFields({ body, encoding });
+          const fields = {
+            ...contentFields,
+            id: createUuid(),
+            name: getAvailableName(name),
+            isPinned,
+            createdAt: contentFields.updatedAt,
+            cloudLink: cloudSource && { ...cloudSource, syncedContentVersion: 1 },
+          };
+          return publishScript(await repository.writeScriptWithBody(fields, body));
+        }),
+
+      readScript: (scriptId) =>
+        enqueue(async () => {
+          const script = getScript(scriptId);
+          return { script, body: await repository.readBody(script) };
+        }),
+
+      async readScriptFile(scriptId) {
+        const { script, body } = await get().readScript(scriptId);
+        return { script, bytes: encodeScriptFile({ body, encoding: script.encoding }) };
+      },
+
+      saveScript: (scriptId, content, cloudSource) =>
+        enqueue(async () => {
+          const previous = getScript(scriptId);
+          const cloudLink = cloudSource
+            ? { ...cloudSource, syncedContentVersion: previous.contentVersion + 1 }
+            : previous.cloudLink;
+          const fields = { ...previous, ...getContentFields(content), cloudLink };
+          const script = publishScript(await repository.writeScriptWithBody(fields, content.body, previous));
+          // The script is saved. A draft that survives is only offered back, never applied by itself.
+          await repository.deleteDraft(scriptId).catch(() => undefined);
+          return script;
+        }),
+
+      renameScript: (scriptId, name) => updateScript(scriptId, () => ({ name: getAvailableName(name, scriptId) })),
+
+      async duplicateScript(scriptId) {
+        const { script, body } = await get().readScript(scriptId);
+        return get().createScript({ name: script.name, body, encoding: script.encoding });
+      },
+
+      deleteScript: (scriptId) =>
+        enqueue(async () => {
+          await repository.deleteScript(scriptId);
+          set({ scripts: listOtherScripts(scriptId) });
+        }),
+
+      setPinned: (scriptId, isPinned) => updateScript(scriptId, () => ({ isPinned })),
+      setCloudLink: (scriptId, cloudLink) => updateScript(scriptId, () => ({ cloudLink })),
+
+      readDraft: (scriptId) => enqueue(() => repository.readDraft(scriptId)),
+      saveDraft: (scriptId, text) =>
+        enqueue(() => repository.writeDraft(scriptId, { text, savedAt: new Date().toISOString() })),
+      discardDraft: (scriptId) => enqueue(() => repository.deleteDraft(scriptId)),
+    };
+  });
+}
+
+function getContentFields(content: ScriptContent): Pick<Script, 'byteCount' | 'encoding' | 'synopsis' | 'updatedAt'> {
+  return {
+    byteCount: measureScript(content),
+    encoding: content.encoding,
+    synopsis: getScriptSynopsis(content.body),
+    updatedAt: new Date().toISOString(),
+  };
+}
+
+const nameCollator = new Intl.Collator('en', { numeric: true });
+
+function sortByName(scripts: Script[]): Script[] {
+  return scripts.sort((left, right) => nameCollator.compare(left.name, right.name));
+}
