@@ -1,0 +1,15 @@
+export interface LocalSshLogin {
+  host: string;
+  port: number;
+  username: string;
+  password: string;
+  fingerprint: string;
+}
+
+/** What the local servers tell the browser preview. */
+export interface DevConfiguration {
+  /** Includes the proxy's token. */
+  tcpProxyUrl: string;
+  /** Absent when `pwsh` is not on the PATH. */
+  localSsh?: LocalSshLogin;
+}

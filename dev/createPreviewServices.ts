@@ -1,0 +1,28 @@
+import type { AppConfiguration } from '@/services/AppConfiguration';
+import type { AppServices } from '@/services/AppServices';
+import { createSessionFactory } from '@/services/remote/createSessionFactory';
+
+import type { DevConfiguration } from './DevConfiguration';
+import { browserNetworkMonitor } from './preview/browserNetworkMonitor';
+import { connectThroughProxy } from './preview/connectThroughProxy';
+import { createBrowserFileService } from './preview/createBrowserFileService';
+import { createIndexedDbStores } from './preview/createIndexedDbStores';
+
+/** The browser's stand-ins for the device adapters. */
+export function createPreviewServices(configuration: AppConfiguration, devConfiguration: DevConfiguration): AppServices {
+  const stores = createIndexedDbStores();
+  return {
+    configuration,
+    ...stores,
+    files: createBrowserFileService(),
+    network: browserNetworkMonitor,
+    fetch: (input, init) => fetch(input, init),
+    createSession: createSessionFactory({
+      ...stores,
+      connectStream: (host, port, signal) => connectThroughProxy(devConfiguration.tcpProxyUrl, host, port, signal),
+    }),
+    copyText: (text) => navigator.clipboard.writeText(text),
+    openWebPage: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')),
+    playHaptic: () => undefined,
+  };
+}

@@ -1,0 +1,14 @@
+const path = require('node:path');
+
+const { getDefaultConfig } = require('expo/metro-config');
+
+const { serveDevConfiguration } = require('./servers/serveDevConfiguration');
+
+const config = getDefaultConfig(path.dirname(require.resolve('./package.json')));
+
+config.watchFolders = [path.dirname(require.resolve('../package.json'))];
+config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
+  serveDevConfiguration(process.env.POSHDECK_DEV_CONFIGURATION, request, response) ||
+  metroMiddleware(request, response, next);
+
+module.exports = config;

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { setStringAsync } from 'expo-clipboard';
+import { openBrowserAsync } from 'expo-web-browser';
+
+import type { AppConfiguration } from '../AppConfiguration';
+import type { AppServices } from '../AppServices';
+import { createSessionFactory } from '../remote/createSessionFactory';
+import { connectTcpStream } from './connectTcpStream';
+import { createDeviceNetworkMonitor } from './createDeviceNetworkMonitor';
+import { deviceFileService } from './deviceFileService';
+import { deviceSecretStore } from './deviceSecretStore';
+import { playHaptic } from './playHaptic';
+
+export function createDeviceServices(configuration: AppConfiguration): AppServices {
+  const stores = { keyValueStore: AsyncStorage, secretStore: deviceSecretStore };
+  return {
+    configuration,
+    ...stores,
+    files: deviceFileService,
+    network: createDeviceNetworkMonitor(),
+    // Expo's global fetch streams response bodies.
+    fetch: (input, init) => fetch(input, init),
+    createSession: createSessionFactory({ ...stores, connectStream: connectTcpStream }),
+    copyText: async (text) => void (await setStringAsync(text)),
+    openWebPage: async (url) => void (await openBrowserAsync(url)),
+    playHaptic,
+  };
+}
