@@ -24,7 +24,8 @@ function createConfiguration(origin: string): AppConfiguration {
 function addFakes(services: AppServices): AppServices {
   return {
     ...services,
-    createSession: (server) => (isFakeHost(server.host) ? new FakeRemoteSession(FAKE_CONNECT_DELAY_MS) : services.createSession(server)),
+    createSession: (server) =>
+      isFakeHost(server.host) ? new FakeRemoteSession(FAKE_CONNECT_DELAY_MS) : services.createSession(server),
   };
 }
 

@@ -9,7 +9,10 @@ import { createBrowserFileService } from './preview/createBrowserFileService';
 import { createIndexedDbStores } from './preview/createIndexedDbStores';
 
 /** The browser's stand-ins for the device adapters. */
-export function createPreviewServices(configuration: AppConfiguration, devConfiguration: DevConfiguration): AppServices {
+export function createPreviewServices(
+  configuration: AppConfiguration,
+  devConfiguration: DevConfiguration,
+): AppServices {
   const stores = createIndexedDbStores();
   return {
     configuration,

@@ -14,7 +14,12 @@ type SeedServer = Pick<Server, 'name' | 'host' | 'username'> & Partial<Server>;
 async function seedServers(stores: AppStores, devConfiguration?: DevConfiguration): Promise<void> {
   const now = new Date().toISOString();
   const addServer = (server: SeedServer, password: string): Promise<void> =>
-    stores.servers.getState().addServer({ id: createUuid(), protocol: 'ssh', port: 22, authMethod: 'password', createdAt: now, ...server }, password);
+    stores.servers
+      .getState()
+      .addServer(
+        { id: createUuid(), protocol: 'ssh', port: 22, authMethod: 'password', createdAt: now, ...server },
+        password,
+      );
 
   if (devConfiguration?.localSsh) {
     const { password, fingerprint, ...endpoint } = devConfiguration.localSsh;
@@ -22,7 +27,10 @@ async function seedServers(stores: AppStores, devConfiguration?: DevConfiguratio
     await addServer({ name: 'This computer', group: 'Local', ...endpoint, trustedHostKey }, password);
   }
   const lastConnectedAt = subDays(now, 1).toISOString();
-  await addServer({ name: 'Print server', group: 'Simulated', host: 'demo.test', username: 'CORP\\ops', lastConnectedAt }, FAKE_PASSWORD);
+  await addServer(
+    { name: 'Print server', group: 'Simulated', host: 'demo.test', username: 'CORP\\ops', lastConnectedAt },
+    FAKE_PASSWORD,
+  );
   await addServer({ name: 'Refuses sign-in', group: 'Simulated', host: 'refuse.test', username: 'ops' }, FAKE_PASSWORD);
   await addServer({ name: 'Silent server', group: 'Simulated', host: 'hang.test', username: 'ops' }, FAKE_PASSWORD);
   await addServer({ name: 'Unstable link', group: 'Simulated', host: 'drop.test', username: 'ops' }, FAKE_PASSWORD);

@@ -25,8 +25,10 @@ export function createBrowserFileService(): FileService {
       return (assets ?? []).flatMap(({ name, file }) => (file ? [createReadableFile(name, file)] : []));
     },
     shareFile: downloadFile,
-    shareText: (text) => downloadFile({ name: 'shared.txt', bytes: new TextEncoder().encode(text), mimeType: 'text/plain' }),
-    listSharedFiles: async () => (await entries<string, Blob>(sharedFiles)).map(([name, blob]) => createReadableFile(name, blob)),
+    shareText: (text) =>
+      downloadFile({ name: 'shared.txt', bytes: new TextEncoder().encode(text), mimeType: 'text/plain' }),
+    listSharedFiles: async () =>
+      (await entries<string, Blob>(sharedFiles)).map(([name, blob]) => createReadableFile(name, blob)),
     writeSharedFile: (name, bytes) => set(name, new Blob([bytes.slice()]), sharedFiles),
     deleteSharedFile: (name) => del(name, sharedFiles),
   };

@@ -16,7 +16,8 @@ function serveDevConfiguration(configurationJson, request, response) {
     LOOPBACK_ADDRESSES.includes(request.socket.remoteAddress) && LOOPBACK_HOST_HEADER.test(request.headers.host);
   // A browser adds Origin to a cross-origin request only.
   if (!isLoopback || request.headers.origin) response.writeHead(403).end();
-  else response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' }).end(configurationJson);
+  else
+    response.writeHead(200, { 'Content-Type': 'application/json', 'Cache-Control': 'no-store' }).end(configurationJson);
   return true;
 }
 

@@ -26,11 +26,23 @@ async function startDevelopment(): Promise<void> {
   const servers = await startLocalServers({ credentials, sshPort: SSH_PORT });
   printLogins(servers.configuration);
 
-  const expo = spawn(process.execPath, [require.resolve('expo/bin/cli'), 'start', '--web', '--dev-client', '--scheme', 'poshdeck', ...process.argv.slice(2)], {
-    cwd: DEV_DIRECTORY,
-    stdio: 'inherit',
-    env: { ...process.env, POSHDECK_DEV_CONFIGURATION: JSON.stringify(servers.configuration) },
-  });
+  const expo = spawn(
+    process.execPath,
+    [
+      require.resolve('expo/bin/cli'),
+      'start',
+      '--web',
+      '--dev-client',
+      '--scheme',
+      'poshdeck',
+      ...process.argv.slice(2),
+    ],
+    {
+      cwd: DEV_DIRECTORY,
+      stdio: 'inherit',
+      env: { ...process.env, POSHDECK_DEV_CONFIGURATION: JSON.stringify(servers.configuration) },
+    },
+  );
   for (const signal of ['SIGINT', 'SIGTERM'] as const) process.on(signal, () => expo.kill(signal));
 
   await once(expo, 'exit');

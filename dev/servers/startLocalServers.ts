@@ -11,10 +11,14 @@ export interface LocalServers {
 }
 
 /** Starts what the dev entry needs besides its bundle. Everything listens on loopback only. */
-export async function startLocalServers(options: { credentials?: SshCredentials; sshPort?: number } = {}): Promise<LocalServers> {
+export async function startLocalServers(
+  options: { credentials?: SshCredentials; sshPort?: number } = {},
+): Promise<LocalServers> {
   const hasPowerShell = spawnSync('pwsh', ['-Version']).status === 0;
   const tcpProxy = await startTcpProxy();
-  const sshServer = hasPowerShell ? await startLocalSshServer(options.credentials ?? generateSshCredentials(), options.sshPort) : undefined;
+  const sshServer = hasPowerShell
+    ? await startLocalSshServer(options.credentials ?? generateSshCredentials(), options.sshPort)
+    : undefined;
   return {
     configuration: { tcpProxyUrl: tcpProxy.url, localSsh: sshServer?.login },
     stop: () => {

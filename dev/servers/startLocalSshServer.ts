@@ -18,8 +18,13 @@ export interface LocalSshServer {
 }
 
 /** Offers the `powershell` subsystem as the current user, and forwards connections to loopback as a jump host. */
-export async function startLocalSshServer(credentials: SshCredentials, preferredPort?: number): Promise<LocalSshServer> {
-  const sshServer = new Server({ hostKeys: [credentials.hostKey] }, (client) => serveClient(client, credentials.password));
+export async function startLocalSshServer(
+  credentials: SshCredentials,
+  preferredPort?: number,
+): Promise<LocalSshServer> {
+  const sshServer = new Server({ hostKeys: [credentials.hostKey] }, (client) =>
+    serveClient(client, credentials.password),
+  );
   const sockets = new Set<Socket>();
   const tcpServer = createServer({ noDelay: true }, (socket) => {
     sockets.add(socket);
@@ -54,7 +59,9 @@ function serveClient(client: Connection, password: string): void {
     else context.reject(['password']);
   });
   client.on('session', (acceptSession) => {
-    acceptSession().on('subsystem', (accept, reject, { name }) => (name === 'powershell' ? runPowerShell(accept()) : reject()));
+    acceptSession().on('subsystem', (accept, reject, { name }) =>
+      name === 'powershell' ? runPowerShell(accept()) : reject(),
+    );
   });
   client.on('tcpip', (accept, reject, { destIP, destPort }) => {
     if (destIP !== LOOPBACK_HOST) return reject();

@@ -10,7 +10,16 @@ export function exportRelease(): void {
   if (process.env.REUSE_RELEASE) return;
   // The Hermes compiler in the npm package runs on x64 Linux only.
   const bytecodeOptions = process.platform === 'linux' && process.arch !== 'x64' ? ['--no-bytecode'] : [];
-  const options = ['-p', 'ios', '-p', 'android', '--source-maps', '--output-dir', RELEASE_DIRECTORY, ...bytecodeOptions];
+  const options = [
+    '-p',
+    'ios',
+    '-p',
+    'android',
+    '--source-maps',
+    '--output-dir',
+    RELEASE_DIRECTORY,
+    ...bytecodeOptions,
+  ];
   execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', ...options], {
     cwd: PROJECT_ROOT,
     env: { ...process.env, NODE_ENV: 'production' },

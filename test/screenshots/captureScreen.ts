@@ -9,7 +9,9 @@ export async function captureScreen(page: Page, name: string) {
   const size = test.info().project.name.replace('screenshots-', '');
   await page.screenshot({ path: `screenshots/${size}/${name}.png` });
 
-  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa']).analyze();
+  const { violations } = await new AxeBuilder({ page })
+    .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
+    .analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);
 }

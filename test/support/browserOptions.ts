@@ -4,7 +4,7 @@ import path from 'node:path';
 import type { LaunchOptions } from '@playwright/test';
 
 function findChromium(): string | undefined {
-  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const directories = String(process.env.PATH).split(path.delimiter);
   return directories.map((directory) => path.join(directory, 'chromium')).find((candidate) => existsSync(candidate));
 }
 

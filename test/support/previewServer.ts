@@ -21,7 +21,9 @@ export interface PreviewServer {
 /** Exports the dev entry as an optimised web build. With REUSE_PREVIEW set, the previous export is kept. */
 export function exportPreview(): void {
   if (process.env.REUSE_PREVIEW) return;
-  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], { cwd: DEV_DIRECTORY });
+  execFileSync(process.execPath, [require.resolve('expo/bin/cli'), 'export', '--platform', 'web'], {
+    cwd: DEV_DIRECTORY,
+  });
 }
 
 /** Serves the exported preview with local servers of its own. */

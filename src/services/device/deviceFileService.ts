@@ -38,7 +38,9 @@ export const deviceFileService: FileService = {
 
   listSharedFiles() {
     const files = Paths.document.list().filter((entry) => entry instanceof File);
-    return Promise.resolve(files.filter(({ name }) => !name.startsWith('.')).map((file) => createReadableFile(file, file.name)));
+    return Promise.resolve(
+      files.filter(({ name }) => !name.startsWith('.')).map((file) => createReadableFile(file, file.name)),
+    );
   },
 
   writeSharedFile(name, bytes) {
