@@ -25,6 +25,15 @@ export const MAX_INLINE_HISTORY_LENGTH = 256;
 export const HISTORY_CHUNK_LENGTH = 200_000;
 
 export const MAX_SSH_PACKET_BYTES = 256 * KILOBYTE;
+/** Applies to unprocessed input, and to output that waits for a key exchange. Above any legitimate channel window. */
+export const MAX_SSH_BUFFERED_BYTES = 8 * MEGABYTE;
+export const MIN_SSH_WINDOW_BYTES = 256 * KILOBYTE;
+export const MAX_SSH_WINDOW_BYTES = 2 * MEGABYTE;
+export const MIN_RSA_MODULUS_BITS = 2048;
+export const MAX_RSA_MODULUS_BITS = 16_384;
+/** A round takes about 0.2 s on Hermes. ssh-keygen uses 16 or 24, and 100 is a common hardened value. */
+export const MAX_BCRYPT_ROUNDS = 128;
+export const MAX_PBKDF2_ITERATIONS = 600_000;
 export const MAX_PSRP_MESSAGE_BYTES = 32 * MEGABYTE;
 export const MAX_XML_DEPTH = 100;
 

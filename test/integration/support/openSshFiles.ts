@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, readFileSync, symlinkSync, writeFileSync } from 'node:fs';
+import { chmodSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findPowerShell } from './findExecutable';
@@ -70,8 +70,9 @@ export function writeOpenSshFiles(settings: OpenSshSettings): void {
   const { subsystemCommand = `${powerShellPath} -sshs -NoLogo` } = settings;
 
   writeAccountFiles(settings);
-  mkdirSync(path.join(directory, 'bin'));
-  for (const name of powerShellNames) symlinkSync(powerShellPath, path.join(directory, 'bin', name));
+  // A script instead of a link, because conda's launcher finds PowerShell relative to its own path.
+  const launcherLines = ['#!/bin/sh', `PATH=$PATH:/usr/bin:/bin exec '${powerShellPath}' "$@"`];
+  for (const name of powerShellNames) chmodSync(writeLines(directory, `bin/${name}`, launcherLines), 0o700);
   // Where pwsh is installed in /usr/bin, a test that expects it to be missing must not find it there.
   const searchPath = powerShellNames.includes('pwsh') ? `${directory}/bin:/usr/bin:/bin` : `${directory}/bin`;
 
