@@ -32,3 +32,8 @@ export class SshProtocolError extends SshError {
     super('protocolViolation', message, options);
   }
 }
+
+/** The cryptographic libraries throw their own errors for an invalid tag, point or signature. */
+export function toSshError(cause: unknown): SshError {
+  return cause instanceof SshError ? cause : new SshProtocolError('Processing a received packet failed', { cause });
+}

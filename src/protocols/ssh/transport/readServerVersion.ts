@@ -1,0 +1,34 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+
+import { SshError, SshProtocolError } from '../SshError';
+import type { StreamReader } from './StreamReader';
+
+const MAX_PREAMBLE_BYTES = 8192;
+const CARRIAGE_RETURN = 0x0d;
+const LINE_FEED = 0x0a;
+
+/** RFC 4253 section 4.2. Skips the lines before the version, and returns its bytes without the line ending. */
+export async function readServerVersion(reader: StreamReader): Promise<Uint8Array> {
+  let lineBytes: number[] = [];
+  let hasPreamble = false;
+
+  for (let byteCount = 0; byteCount < MAX_PREAMBLE_BYTES; byteCount += 1) {
+    const [byte = 0] = await reader.readBytes(1).catch((cause: unknown) => {
+      throw hasPreamble ? new SshProtocolError('The server sent text without an SSH version', { cause }) : cause;
+    });
+    if (byte !== LINE_FEED) {
+      lineBytes.push(byte);
+      continue;
+    }
+    if (lineBytes.at(-1) === CARRIAGE_RETURN) lineBytes.pop();
+    const version = Uint8Array.from(lineBytes);
+    const line = utf8toStringLoose(version);
+    if (/^SSH-(2\.0|1\.99)-/.test(line)) return version;
+    if (line.startsWith('SSH-')) {
+      throw new SshError('noCommonAlgorithm', 'The protocol version is not 2.0', { serverText: line });
+    }
+    lineBytes = [];
+    hasPreamble = true;
+  }
+  throw new SshProtocolError(`No SSH version within MAX_PREAMBLE_BYTES ${MAX_PREAMBLE_BYTES}`);
+}
