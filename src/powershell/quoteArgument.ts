@@ -1,10 +1,9 @@
+import { escapeExpandableText, escapeVerbatimText } from './stringLiterals';
+
 /** The first character excludes everything that PowerShell could read as a number, parameter or expression. */
 const BARE_WORD = /^(?:[\p{L}_*\\/]|\.{1,2}[\\/])[\p{L}\p{N}_*?\\/.:@=+%~-]*$/u;
 /** Characters that a text input would drop, normalise or hide: controls, line separators and lone surrogates. */
 const UNPRINTABLE_CHARACTER = /[\p{Cc}\p{Cs}\u2028\u2029]/gu;
-/** PowerShell treats curly quotes as quotes. */
-const SINGLE_QUOTE = /['\u2018-\u201B]/g;
-const EXPANDABLE_STRING_SYNTAX = /[`$"\u201C-\u201E]/g;
 const ESCAPE_SEQUENCES: Record<string, string> = { '\n': '`n', '\r': '`r', '\t': '`t' };
 
 /** Returns a command argument that PowerShell receives as exactly `value`. Quotes only when needed. */
@@ -14,8 +13,8 @@ export function quoteArgument(value: string): string {
 
 /** Returns a string literal for `value`. Unlike a bare word, it is also valid inside an expression. */
 export function quoteString(value: string): string {
-  if (value.search(UNPRINTABLE_CHARACTER) === -1) return `'${value.replace(SINGLE_QUOTE, '$&$&')}'`;
-  return `"${value.replace(EXPANDABLE_STRING_SYNTAX, '`$&').replace(UNPRINTABLE_CHARACTER, escapeCharacter)}"`;
+  if (value.search(UNPRINTABLE_CHARACTER) === -1) return `'${escapeVerbatimText(value)}'`;
+  return `"${escapeExpandableText(value).replace(UNPRINTABLE_CHARACTER, escapeCharacter)}"`;
 }
 
 function escapeCharacter(character: string): string {
