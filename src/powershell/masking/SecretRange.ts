@@ -11,12 +11,10 @@ export interface SecretRange {
   isInComment?: boolean;
 }
 
-const QUOTED_VARIABLE = /^["\u201C-\u201E](?:\$[\w:]+|\$\{[^}]*\}|\$\([^]*\))["\u201C-\u201E]$/;
-
 /** Returns the literals in the value `term`. A variable or a command's result has none. */
 export function findLiteralValues(source: string, term: Term | undefined, label: string): SecretRange[] {
   if (term === undefined) return [];
-  if (isLiteral(source, term)) return [{ start: term.start, end: term.end, label, encodeValue: quoteString }];
+  if (isLiteral(term)) return [{ start: term.start, end: term.end, label, encodeValue: quoteString }];
   if (term.kind !== 'open') return [];
 
   // A cast such as `[string]'abc'`, or an expression such as `('ab' + 'c')`.
@@ -30,21 +28,29 @@ export function findLiteralValues(source: string, term: Term | undefined, label:
   return splitPipelineElements(source, group.terms)
     .filter((element) => !element.some(({ kind }) => kind === 'command' || kind === 'keyword'))
     .flat()
-    .filter((operand) => isLiteral(source, operand))
+    .filter((operand) => isLiteral(operand))
     .map(({ start, end }) => ({ start, end, label, encodeValue: quoteString }));
 }
 
-function isLiteral(source: string, term: Term): boolean {
+function isLiteral(term: Term): boolean {
   switch (term.kind) {
     case 'word':
     case 'number':
       return true;
     case 'string':
       // A password in double quotes can contain `$`, so only a string that is one whole expansion is exempt.
-      return !QUOTED_VARIABLE.test(source.slice(term.start, term.end));
+      return !isQuotedExpansion(term);
     case 'variable':
       return term.lexemes.some(({ kind }) => kind === 'word');
     default:
       return false;
   }
+}
+
+/** Returns whether `term` is `"$name"`, or `"$( )"` around a variable or a command. */
+function isQuotedExpansion({ lexemes, groups }: Term): boolean {
+  const textLength = lexemes.reduce((sum, { start, end, kind }) => sum + (kind === 'string' ? end - start : 0), 0);
+  const expansions = [...lexemes.filter(({ kind }) => kind === 'variable'), ...groups.map(({ terms }) => terms[0])];
+  const kind = expansions[0]?.kind;
+  return textLength === '""'.length && expansions.length === 1 && (kind === 'variable' || kind === 'command');
 }

@@ -93,7 +93,9 @@ function createOptionRule(option: RegExp): CommandRule {
       const value = terms[index + 1];
       if (!value || !option.test(getLeadingText(source, term))) return [];
       // `docker run -p 8080:80` publishes a port.
-      return /^[\d.:]+:\d+(?:\/\w+)?$/.test(getLeadingText(source, value)) ? [] : findLiteralValues(source, value, LABEL);
+      return /^[\d.:]+:\d+(?:\/\w+)?$/.test(getLeadingText(source, value))
+        ? []
+        : findLiteralValues(source, value, LABEL);
     });
 }
 

@@ -48,7 +48,8 @@ function findValue(text: string, name: string, nameStart: number): Pick<TextRang
   const precedingCharacter = text.charAt(nameStart - 1);
   const allowsColon = (precedingCharacter === '/' && text[nameStart - 2] !== '/') || HEADER_NAME.test(name);
   const quotedKeyEnd = matchAt(QUOTED_KEY_END, text, nameEnd);
-  const separator = quotedKeyEnd ?? matchAt(EQUALS_SIGN, text, nameEnd) ?? (allowsColon && matchAt(COLON, text, nameEnd));
+  const separator =
+    quotedKeyEnd ?? matchAt(EQUALS_SIGN, text, nameEnd) ?? (allowsColon && matchAt(COLON, text, nameEnd));
   if (!separator) return null;
 
   const valueStart = nameEnd + separator[0].length;

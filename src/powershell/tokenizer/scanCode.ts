@@ -109,9 +109,10 @@ function scanPrefixedElement(scanner: Scanner, character: string): boolean {
 }
 
 function scanVariable(scanner: Scanner, pattern: RegExp): boolean {
+  const suffixKind = scanner.mode === 'commandName' ? 'command' : 'word';
   if (!scanner.emitMatch(pattern, 'variable', getModeAfterValue(scanner.mode))) return false;
   if (scanner.mode !== 'expression' && scanner.isAt(PATTERNS.variableSuffix))
-    openBareWord(scanner, 'word', scanner.mode);
+    openBareWord(scanner, suffixKind, scanner.mode);
   else scanner.valueEnd = scanner.index;
   return true;
 }
