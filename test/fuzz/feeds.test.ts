@@ -67,7 +67,9 @@ it.each(['<![CDATA[', '<!--', '<p ', '&', '&#', ' ', '<br>The post a appeared fi
   (fragment) => {
     const description = fragment.replaceAll('<', '&lt;').repeat(1_000_000 / fragment.length / 2);
 
-    const feed = parseOrReject(`<rss><channel><item><title>A</title><description>${description}</description></item></channel></rss>`);
+    const feed = parseOrReject(
+      `<rss><channel><item><title>A</title><description>${description}</description></item></channel></rss>`,
+    );
 
     expect(feed?.items).toHaveLength(1);
   },

@@ -38,7 +38,9 @@ export class CloudAccountRepository {
 
   /** In the order of linking. */
   listAccounts(): CloudAccount[] {
-    return [...this.accountsById.values()].sort((left, right) => Date.parse(left.linkedAt) - Date.parse(right.linkedAt));
+    return [...this.accountsById.values()].sort(
+      (left, right) => Date.parse(left.linkedAt) - Date.parse(right.linkedAt),
+    );
   }
 
   /** The id derives from the user's identity, so linking the same account again restores its scripts' cloud links. */
@@ -76,7 +78,10 @@ export class CloudAccountRepository {
   }
 
   /** Ignores the late result of a call that began before the account was unlinked or linked again. */
-  private updateIfStillLinked(account: CloudAccount, update: (current: CloudAccount) => Promise<unknown>): Promise<void> {
+  private updateIfStillLinked(
+    account: CloudAccount,
+    update: (current: CloudAccount) => Promise<unknown>,
+  ): Promise<void> {
     return this.runExclusively(async () => {
       const current = this.accountsById.get(account.id);
       if (current?.linkedAt === account.linkedAt) await update(current);

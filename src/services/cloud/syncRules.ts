@@ -20,7 +20,7 @@ export interface UploadRequest {
 }
 
 export interface SyncSuccess {
-  status: 'uploaded';
+  status: 'synced';
   path: string;
   revision: string;
 }
@@ -46,12 +46,20 @@ export async function uploadFile(
 ): Promise<SyncResult> {
   const { path, bytes, expectedRevision } = request;
   const result = await store.upload(path, bytes, expectedRevision, options);
-  if (result.status === 'uploaded') return { ...result, path };
+  if (result.status === 'uploaded') return { status: 'synced', path, revision: result.revision };
+  // An upload whose reply was lost conflicts with itself when it is repeated, and then compares as equal.
+  return compareWithRemoteVersion(store, request, options);
+}
 
-  const remoteVersion = await readRemoteVersion(store, path, options);
-  // An upload whose reply was lost conflicts with itself when it is repeated.
-  if (remoteVersion.state === 'readable' && equalBytes(remoteVersion.bytes, bytes)) {
-    return { status: 'uploaded', path, revision: remoteVersion.file.revision };
+/** Writes nothing. Equal bytes count as synced, whatever the revision. */
+export async function compareWithRemoteVersion(
+  store: CloudStore,
+  request: UploadRequest,
+  options?: CloudCallOptions,
+): Promise<SyncResult> {
+  const remoteVersion = await readRemoteVersion(store, request.path, options);
+  if (remoteVersion.state === 'readable' && equalBytes(remoteVersion.bytes, request.bytes)) {
+    return { status: 'synced', path: request.path, revision: remoteVersion.file.revision };
   }
   return { status: 'conflict', request, remoteVersion };
 }
@@ -76,7 +84,7 @@ export async function uploadCopy(
     const path = getCopyPath(request.path, copyNumber);
     if (path === request.path) continue;
     const result = await uploadFile(store, { path, bytes: request.bytes, expectedRevision: null }, options);
-    if (result.status === 'uploaded') return result;
+    if (result.status === 'synced') return result;
   }
   throw new CloudError('invalidName', { message: 'This folder has too many copies of the file. Delete some first.' });
 }

@@ -10,7 +10,11 @@ import { parseFeed } from './parseFeed';
 export async function downloadFeed(fetchResource: typeof fetch, source: FeedSource, url: string): Promise<Feed> {
   let response: HttpResponse;
   try {
-    response = await sendHttpRequest(fetchResource, { url, maxResponseBytes: MAX_FEED_BYTES, timeoutMs: FEED_TIMEOUT_MS });
+    response = await sendHttpRequest(fetchResource, {
+      url,
+      maxResponseBytes: MAX_FEED_BYTES,
+      timeoutMs: FEED_TIMEOUT_MS,
+    });
   } catch (cause) {
     throw new UserFacingError(describeTransferFailure(cause), { cause });
   }
@@ -23,5 +27,7 @@ export async function downloadFeed(fetchResource: typeof fetch, source: FeedSour
 function describeTransferFailure(error: unknown): string {
   const kind = error instanceof HttpTransferError ? error.kind : 'unreachable';
   if (kind === 'tooLarge') return `The feed is larger than ${formatByteCount(MAX_FEED_BYTES)}, so it was not read.`;
-  return kind === 'timeout' ? 'The site did not respond. Try again.' : 'Could not reach the site. Check your connection.';
+  return kind === 'timeout'
+    ? 'The site did not respond. Try again.'
+    : 'Could not reach the site. Check your connection.';
 }

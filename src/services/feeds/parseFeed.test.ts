@@ -100,7 +100,8 @@ describe('RSS', () => {
   });
 
   it('does not expand entities that a DOCTYPE defines', () => {
-    const xml = '<!DOCTYPE rss [<!ENTITY big "expanded">]><rss><channel><item><title>&big;</title></item></channel></rss>';
+    const xml =
+      '<!DOCTYPE rss [<!ENTITY big "expanded">]><rss><channel><item><title>&big;</title></item></channel></rss>';
 
     expect(parseItems(xml)[0]?.title).toBe('&big;');
   });

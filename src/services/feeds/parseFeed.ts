@@ -49,7 +49,9 @@ export function parseFeed(source: FeedSource, bytes: Uint8Array): Omit<Feed, 'fe
   if (!channel && !atomFeed) throw new InvalidFeedError();
 
   const title = channel ? getText(channel, 'title') : getAtomText(atomFeed, 'title');
-  const itemFields = channel ? getChildren(channel, 'item').map(readRssItem) : getChildren(atomFeed, 'entry').map(readAtomEntry);
+  const itemFields = channel
+    ? getChildren(channel, 'item').map(readRssItem)
+    : getChildren(atomFeed, 'entry').map(readAtomEntry);
   const itemsById = new Map(
     itemFields
       .filter((fields) => fields.title !== '' || fields.body !== '')

@@ -186,7 +186,7 @@ describe.each([
 
       const result = await uploadFile(store, request);
 
-      expect(result).toEqual({ status: 'uploaded', path: PATH, revision: (await store.download(PATH)).file.revision });
+      expect(result).toEqual({ status: 'synced', path: PATH, revision: (await store.download(PATH)).file.revision });
     });
 
     it('overwrites the version that the user was shown', async () => {

@@ -60,7 +60,9 @@ export class MockOneDriveServer extends MockProviderServer {
     nextUrl.searchParams.set('$skiptoken', page.nextCursor ?? '');
     const selectedFields = url.searchParams.get('$select')?.split(',');
     const value = page.entries.map((entry) =>
-      Object.fromEntries(Object.entries(this.describeItem(entry)).filter(([name]) => selectedFields?.includes(name) ?? true)),
+      Object.fromEntries(
+        Object.entries(this.describeItem(entry)).filter(([name]) => selectedFields?.includes(name) ?? true),
+      ),
     );
     return { status: 200, body: { value, '@odata.nextLink': page.nextCursor === null ? undefined : nextUrl.href } };
   }
