@@ -1,4 +1,5 @@
 import type { AppConfiguration } from './AppConfiguration';
+import type { CloudProvider } from './cloud/CloudProvider';
 import type { FileService } from './FileService';
 import type { RemoteSession } from './remote/RemoteSession';
 import type { KeyValueStore } from './storage/KeyValueStore';
@@ -28,6 +29,7 @@ export interface AppServices {
   network: NetworkMonitor;
   /** Response bodies can be read as streams. */
   fetch: typeof fetch;
+  cloudProviders: CloudProvider[];
   createSession: (server: Server) => RemoteSession;
   copyText: (text: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;

@@ -1,12 +1,15 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/AppServices';
+import { CloudAccountRepository } from '@/services/cloud/CloudAccountRepository';
 import { migrateStorage } from '@/services/storage/migrateStorage';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { ScriptRepository } from '@/services/storage/ScriptRepository';
 import { SecretRepository } from '@/services/storage/SecretRepository';
 import { ServerRepository } from '@/services/storage/ServerRepository';
 
+import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccountsStore';
+import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { createScriptsStore, type ScriptsStore } from './scriptsStore';
 import { createServersStore, type ServersStore } from './serversStore';
@@ -21,6 +24,8 @@ export interface AppStores {
   settings: SettingsStore;
   servers: ServersStore;
   scripts: ScriptsStore;
+  cloudAccounts: CloudAccountsStore;
+  feeds: FeedsStore;
 }
 
 /** Migrates storage and loads what the first screen needs. Other stores load when their screens open. */
@@ -37,11 +42,14 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const settings = createSettingsStore(storage);
   const servers = createServersStore(new ServerRepository(storage, secrets));
   const scripts = createScriptsStore(new ScriptRepository(storage));
+  const cloudAccounts = createCloudAccountsStore(new CloudAccountRepository(storage, secrets), services.cloudProviders);
+  const feeds = createFeedsStore(storage, services);
 
   await Promise.all([
     secrets.deleteOrphanedSecrets(),
     settings.getState().loadSettings(),
     servers.getState().loadServers(),
+    cloudAccounts.getState().loadAccounts(),
   ]);
 
   // The first screen does not wait for this. Every action of the store does.
@@ -54,5 +62,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     settings,
     servers,
     scripts,
+    cloudAccounts,
+    feeds,
   };
 }

@@ -1,5 +1,6 @@
 import type { AppServices, NetworkStatus } from '@/services/AppServices';
 import type { OutgoingFile, ReadableFile } from '@/services/FileService';
+import { FakeCloudProvider } from '@dev/cloud/FakeCloudProvider';
 
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { MemorySecretStore } from './MemorySecretStore';
@@ -54,6 +55,7 @@ export function createTestServices() {
     fetch: jest.fn<Promise<Response>, Parameters<typeof fetch>>(() =>
       Promise.reject(new TypeError('Network request failed')),
     ),
+    cloudProviders: [new FakeCloudProvider('onedrive'), new FakeCloudProvider('dropbox')],
     createSession: jest.fn<ReturnType<AppServices['createSession']>, Parameters<AppServices['createSession']>>(),
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
