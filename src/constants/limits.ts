@@ -42,6 +42,26 @@ export const MAX_HELP_FILE_BYTES = 20 * MEGABYTE;
 export const MAX_FEED_BYTES = 5 * MEGABYTE;
 export const MAX_REFERENCE_BUNDLE_BYTES = 64 * MEGABYTE;
 
+export const CLOUD_TIMEOUT_MS = 90_000;
+export const MAX_CLOUD_ATTEMPTS = 3;
+/** A longer `Retry-After` fails the call instead of making the user wait. */
+export const MAX_RETRY_DELAY_MS = 60_000;
+export const MAX_CLOUD_REPLY_BYTES = 8 * MEGABYTE;
+export const MAX_CLOUD_DIRECTORY_ENTRIES = 50_000;
+export const MAX_CLOUD_COPY_NUMBER = 100;
+/** Comparing two versions stops after this long, and the conflict is then shown without its lines. */
+export const DIFF_TIMEOUT_MS = 1000;
+export const MAX_DIFF_LINES = 200;
+export const MAX_DIFF_LINE_LENGTH = 300;
+
+export const FEED_TIMEOUT_MS = 20_000;
+/** Opening News refreshes a feed whose cached copy is older than this. */
+export const FEED_MAX_AGE_MS = 15 * 60_000;
+export const MAX_FEED_ITEMS = 100;
+export const MAX_FEED_FIELD_LENGTH = 8000;
+export const MAX_FEED_TITLE_LENGTH = 200;
+export const MAX_FEED_BODY_LENGTH = 600;
+
 /** Android cannot read back an AsyncStorage value of about 2 MB, although the write succeeds. */
 export const MAX_STORED_VALUE_BYTES = 1.5 * MEGABYTE;
 export const MAX_STORAGE_BYTES = 256 * MEGABYTE;
