@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { appConfigurationSchema, type AppConfiguration } from '@/services/AppConfiguration';
 import type { AppServices } from '@/services/AppServices';
 
+import { createSampleCloudProviders } from './cloud/createSampleCloudProviders';
 import { createPreviewServices } from './createPreviewServices';
 import type { DevConfiguration } from './DevConfiguration';
 import { FakeRemoteSession, isFakeHost } from './FakeRemoteSession';
@@ -24,6 +25,8 @@ function createConfiguration(origin: string): AppConfiguration {
 function addFakes(services: AppServices): AppServices {
   return {
     ...services,
+    // A development build with a client id signs in to the real provider.
+    cloudProviders: services.cloudProviders.length > 0 ? services.cloudProviders : createSampleCloudProviders(),
     createSession: (server) =>
       isFakeHost(server.host) ? new FakeRemoteSession(FAKE_CONNECT_DELAY_MS) : services.createSession(server),
   };

@@ -20,6 +20,7 @@ export function createPreviewServices(
     files: createBrowserFileService(),
     network: browserNetworkMonitor,
     fetch: (input, init) => fetch(input, init),
+    cloudProviders: [],
     createSession: createSessionFactory({
       ...stores,
       connectStream: (host, port, signal) => connectThroughProxy(devConfiguration.tcpProxyUrl, host, port, signal),
