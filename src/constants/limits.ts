@@ -42,6 +42,15 @@ export const MAX_HELP_FILE_BYTES = 20 * MEGABYTE;
 export const MAX_FEED_BYTES = 5 * MEGABYTE;
 export const MAX_REFERENCE_BUNDLE_BYTES = 64 * MEGABYTE;
 
+export const REFERENCE_DOWNLOAD_TIMEOUT_MS = 60 * 60_000;
+/** The longest time that the reference download may receive nothing. */
+export const REFERENCE_STALL_TIMEOUT_MS = 30_000;
+export const MAX_HELP_FILE_TOPICS = 5000;
+/** In characters. Applies to one MAML command or provider, and to a whole about or alias file. */
+export const MAX_HELP_TOPIC_SOURCE_LENGTH = 4 * MEGABYTE;
+export const MAX_TOPIC_NAME_LENGTH = 300;
+export const MAX_TOPIC_SYNOPSIS_LENGTH = 300;
+
 export const CLOUD_TIMEOUT_MS = 90_000;
 export const MAX_CLOUD_ATTEMPTS = 3;
 /** A longer `Retry-After` fails the call instead of making the user wait. */

@@ -11,6 +11,8 @@ import { ServerRepository } from '@/services/storage/ServerRepository';
 import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccountsStore';
 import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
+import { createReferenceStore } from './reference/createReferenceStore';
+import type { ReferenceStore } from './reference/ReferenceState';
 import { createScriptsStore, type ScriptsStore } from './scriptsStore';
 import { createServersStore, type ServersStore } from './serversStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
@@ -24,6 +26,7 @@ export interface AppStores {
   settings: SettingsStore;
   servers: ServersStore;
   scripts: ScriptsStore;
+  reference: ReferenceStore;
   cloudAccounts: CloudAccountsStore;
   feeds: FeedsStore;
 }
@@ -41,6 +44,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const network = createNetworkStore(services.network);
   const settings = createSettingsStore(storage);
   const servers = createServersStore(new ServerRepository(storage, secrets));
+  const reference = createReferenceStore(services, storage);
   const scripts = createScriptsStore(new ScriptRepository(storage));
   const cloudAccounts = createCloudAccountsStore(new CloudAccountRepository(storage, secrets), services.cloudProviders);
   const feeds = createFeedsStore(storage, services);
@@ -54,6 +58,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
 
   // The first screen does not wait for this. Every action of the store does.
   void scripts.getState().loadScripts();
+  void reference.getState().loadReference();
 
   return {
     unreadableKeys,
@@ -62,6 +67,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     settings,
     servers,
     scripts,
+    reference,
     cloudAccounts,
     feeds,
   };

@@ -9,6 +9,8 @@ export interface HttpRequest {
   /** Covers the whole exchange, including the response body. */
   timeoutMs: number;
   signal?: AbortSignal;
+  /** Called after each chunk of the response body. */
+  onProgress?: (receivedByteCount: number, totalByteCount: number | undefined) => void;
 }
 
 export interface HttpResponse {
@@ -43,7 +45,7 @@ export async function sendHttpRequest(fetchResource: typeof fetch, request: Http
       credentials: 'omit',
       signal: controller.signal,
     });
-    const bytes = await readResponseBody(response, request.maxResponseBytes);
+    const bytes = await readResponseBody(response, request);
     return { status: response.status, headers: response.headers, bytes };
   } catch (cause) {
     if (cause instanceof HttpTransferError) {
@@ -58,8 +60,14 @@ export async function sendHttpRequest(fetchResource: typeof fetch, request: Http
   }
 }
 
-async function readResponseBody(response: Response, maxResponseBytes: number): Promise<Uint8Array> {
-  if (Number(response.headers.get('Content-Length')) > maxResponseBytes) throw new HttpTransferError('tooLarge');
+async function readResponseBody(
+  response: Response,
+  { maxResponseBytes, onProgress }: HttpRequest,
+): Promise<Uint8Array> {
+  const contentLength = Number(response.headers.get('Content-Length'));
+  // Content-Length counts compressed bytes, and the stream yields decompressed ones.
+  const totalByteCount = contentLength > 0 && !response.headers.has('Content-Encoding') ? contentLength : undefined;
+  if (contentLength > maxResponseBytes) throw new HttpTransferError('tooLarge');
   if (!response.body) return new Uint8Array();
 
   const reader = response.body.getReader();
@@ -69,6 +77,7 @@ async function readResponseBody(response: Response, maxResponseBytes: number): P
     byteCount += result.value.length;
     if (byteCount > maxResponseBytes) throw new HttpTransferError('tooLarge');
     chunks.push(result.value);
+    onProgress?.(byteCount, totalByteCount);
   }
   return concatBytes(...chunks);
 }
