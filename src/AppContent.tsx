@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
 
+import { PromptHost } from './components/prompts/PromptHost';
+import { useConnectionChecks } from './hooks/useConnectionChecks';
 import { RootNavigator } from './navigation/RootNavigator';
 
 /** The navigator, and the hosts that must outlive a screen. */
 export function AppContent(): ReactElement {
+  useConnectionChecks();
   return (
     <>
       <RootNavigator />
+      <PromptHost />
     </>
   );
 }

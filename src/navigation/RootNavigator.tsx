@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
+import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+
 import { navigatorOptions } from './navigatorOptions';
 import type { RootStackParams } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -11,6 +13,7 @@ export function RootNavigator(): ReactElement {
   return (
     <Stack.Navigator {...navigatorOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Console" component={ConsoleScreen} />
     </Stack.Navigator>
   );
 }

@@ -19,6 +19,8 @@ export type TabParams = {
 /** Screens of the root stack cover the tab bar. */
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
+  Console: { serverId: string };
+  ServerForm: { serverId: string } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/AppServices';
 import { CloudAccountRepository } from '@/services/cloud/CloudAccountRepository';
+import { HistoryRepository } from '@/services/storage/HistoryRepository';
 import { migrateStorage } from '@/services/storage/migrateStorage';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { ScriptRepository } from '@/services/storage/ScriptRepository';
@@ -10,11 +11,14 @@ import { ServerRepository } from '@/services/storage/ServerRepository';
 
 import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccountsStore';
 import { createFeedsStore, type FeedsStore } from './feedsStore';
+import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { createReferenceStore } from './reference/createReferenceStore';
 import type { ReferenceStore } from './reference/ReferenceState';
+import { createPromptsStore, type PromptsStore } from './promptsStore';
 import { createScriptsStore, type ScriptsStore } from './scriptsStore';
 import { createServersStore, type ServersStore } from './serversStore';
+import { createSessionsStore, type SessionsStore } from './sessions/sessionsStore';
 import { createSettingsStore, type SettingsStore } from './settingsStore';
 import { createToastStore, type ToastStore } from './toastStore';
 
@@ -25,6 +29,9 @@ export interface AppStores {
   network: NetworkStore;
   settings: SettingsStore;
   servers: ServersStore;
+  history: HistoryStore;
+  prompts: PromptsStore;
+  sessions: SessionsStore;
   scripts: ScriptsStore;
   reference: ReferenceStore;
   cloudAccounts: CloudAccountsStore;
@@ -44,6 +51,16 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
   const network = createNetworkStore(services.network);
   const settings = createSettingsStore(storage);
   const servers = createServersStore(new ServerRepository(storage, secrets));
+  const history = createHistoryStore(new HistoryRepository(storage));
+  const prompts = createPromptsStore();
+  const sessions = createSessionsStore({
+    createSession: (server) => services.createSession(server),
+    servers,
+    history,
+    prompts,
+    isOnline: () => network.getState().isConnected,
+    onStorageError: (error) => toast.getState().showError(error, 'Could not save. Your connection is not affected.'),
+  });
   const reference = createReferenceStore(services, storage);
   const scripts = createScriptsStore(new ScriptRepository(storage));
   const cloudAccounts = createCloudAccountsStore(new CloudAccountRepository(storage, secrets), services.cloudProviders);
@@ -66,6 +83,9 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     network,
     settings,
     servers,
+    history,
+    prompts,
+    sessions,
     scripts,
     reference,
     cloudAccounts,

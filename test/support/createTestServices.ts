@@ -1,5 +1,6 @@
 import type { AppServices, NetworkStatus } from '@/services/AppServices';
 import type { OutgoingFile, ReadableFile } from '@/services/FileService';
+import { FakeRemoteSession } from '@dev/FakeRemoteSession';
 import { FakeCloudProvider } from '@dev/cloud/FakeCloudProvider';
 
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
@@ -56,7 +57,9 @@ export function createTestServices() {
       Promise.reject(new TypeError('Network request failed')),
     ),
     cloudProviders: [new FakeCloudProvider('onedrive'), new FakeCloudProvider('dropbox')],
-    createSession: jest.fn<ReturnType<AppServices['createSession']>, Parameters<AppServices['createSession']>>(),
+    createSession: jest.fn<ReturnType<AppServices['createSession']>, Parameters<AppServices['createSession']>>(
+      () => new FakeRemoteSession(),
+    ),
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
     playHaptic: jest.fn(),

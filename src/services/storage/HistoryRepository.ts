@@ -17,7 +17,8 @@ const storedArgumentSchema = z.discriminatedUnion('kind', [
 ]);
 
 const scriptReferenceSchema = z.object({
-  id: z.string(),
+  /** Absent when the text was not a whole saved script, so that it cannot be opened again. */
+  id: z.string().optional(),
   name: z.string(),
   /** The arguments that hold no secret, for filling in the run form again. */
   parameters: z.record(z.string(), storedArgumentSchema),

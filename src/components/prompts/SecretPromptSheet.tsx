@@ -1,0 +1,62 @@
+import { useState, type ReactElement } from 'react';
+
+import type { SecretPrompt } from '@/stores/promptsStore';
+
+import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
+import { ButtonRow } from '../ui/ButtonRow';
+import { Sheet } from '../ui/Sheet';
+import { SwitchRow } from '../ui/SwitchRow';
+import { TextField } from '../ui/TextField';
+import type { PromptSheetProps } from './PromptSheetProps';
+
+export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactElement {
+  const { prompt, serverName, isVisible, onAnswer, onHidden } = props;
+  const { server, wasRefused } = prompt;
+  const [secret, setSecret] = useState('');
+  const [shouldRemember, setShouldRemember] = useState(server.secretRef !== undefined);
+  const isKey = server.authMethod === 'key';
+  const secretName = isKey ? 'private key' : 'password';
+
+  function submitSecret(): void {
+    if (secret !== '') onAnswer({ secret, shouldRemember });
+  }
+
+  return (
+    <Sheet
+      isVisible={isVisible}
+      title={`Sign in to ${serverName}`}
+      icon={isKey ? 'key-variant' : 'lock-outline'}
+      onClose={() => onAnswer(null)}
+      onHidden={onHidden}
+      footer={
+        <ButtonRow>
+          <Button variant="secondary" label="Cancel" onPress={() => onAnswer(null)} />
+          <Button label="Sign in" isDisabled={secret === ''} onPress={submitSecret} />
+        </ButtonRow>
+      }
+    >
+      <AppText color="textSecondary">
+        {wasRefused && `The last ${secretName} was refused. `}
+        Enter the {secretName} for {server.username} on {server.host}.
+      </AppText>
+      <TextField
+        label={isKey ? 'Private key' : 'Password'}
+        isSecret={!isKey}
+        multiline={isKey}
+        autoFocus
+        autoComplete="current-password"
+        enterKeyHint="go"
+        value={secret}
+        onChangeText={setSecret}
+        onSubmitEditing={submitSecret}
+      />
+      <SwitchRow
+        label={`Remember ${secretName}`}
+        description="Kept in this phone’s secure storage"
+        value={shouldRemember}
+        onChange={setShouldRemember}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,59 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { AppText, TextSpan } from '@/components/ui/AppText';
+import { IconButton } from '@/components/ui/IconButton';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { StateDot } from '@/components/ui/StateDot';
+import { colors, type ColorName } from '@/constants/theme';
+import type { SessionState } from '@/services/remote/RemoteSession';
+import type { Session } from '@/stores/sessions/sessionReducer';
+
+const STATE_APPEARANCES: Record<SessionState, { label: string; color?: ColorName }> = {
+  idle: { label: 'Disconnected' },
+  connecting: { label: 'Connecting', color: 'accent' },
+  connected: { label: 'Connected', color: 'success' },
+  running: { label: 'Connected', color: 'success' },
+  failed: { label: 'Failed', color: 'error' },
+  closed: { label: 'Disconnected' },
+};
+
+interface ConsoleHeaderProps {
+  serverName: string;
+  session: Session;
+  onBack: () => void;
+  onFind: () => void;
+}
+
+export function ConsoleHeader({ serverName, session, onBack, onFind }: ConsoleHeaderProps): ReactElement {
+  const { label, color } = STATE_APPEARANCES[session.state];
+  const version = session.powerShellVersion?.split('.').slice(0, 2).join('.');
+  return (
+    <ScreenHeader
+      title={serverName}
+      preservesCase
+      onBack={onBack}
+      trailing={<IconButton icon="magnify" label="Find in output" onPress={onFind} />}
+      subtitle={
+        <>
+          <StateDot color={color} />
+          <AppText
+            aria-live="polite"
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.4}
+            style={styles.status}
+          >
+            <TextSpan style={color && { color: colors[color] }}>{label}</TextSpan>
+            {version && ` · PowerShell ${version}`}
+          </AppText>
+        </>
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { flexShrink: 1 },
+});

@@ -1,0 +1,162 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
+import { useStore } from 'zustand';
+
+import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Screen } from '@/components/ui/Screen';
+import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { colors } from '@/constants/theme';
+import { useStores } from '@/contexts/AppContext';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
+import type { RootScreenProps } from '@/navigation/routes';
+import type { Server } from '@/services/storage/serverSchema';
+import type { CommandBlock } from '@/stores/sessions/SessionOutput';
+import { selectOutput, selectSession } from '@/stores/sessions/sessionsStore';
+
+import { BlockMenuSheet } from './BlockMenuSheet';
+import { CommandInputBar } from './CommandInputBar';
+import { ConnectionBanner } from './ConnectionBanner';
+import { ConsoleHeader } from './ConsoleHeader';
+import { ConsoleToolbar } from './ConsoleToolbar';
+import { HistorySheet } from './history/HistorySheet';
+import { MaskedValuesSheet } from './history/MaskedValuesSheet';
+import { FindBar } from './output/FindBar';
+import { OutputPane } from './output/OutputPane';
+import { useOutputSearch } from './output/useOutputSearch';
+import { useCommandActions } from './useCommandActions';
+
+/** Below this window height the toolbar shares a row with the symbol keys, as it does above a keyboard. */
+const MIN_FULL_TOOLBAR_HEIGHT = 500;
+
+type ConsoleScreenProps = RootScreenProps<'Console'>;
+
+export function ConsoleScreen({ route, navigation }: ConsoleScreenProps): ReactElement {
+  const server = useStore(useStores().servers, (state) => state.getServer(route.params.serverId));
+  if (server) return <ServerConsole key={server.id} server={server} navigation={navigation} />;
+  return (
+    <Screen header={<ScreenHeader title="Console" onBack={() => navigation.goBack()} />}>
+      <EmptyState
+        icon="server-off"
+        title="Server not found"
+        message="It has been deleted. Go back and choose another."
+      />
+    </Screen>
+  );
+}
+
+interface ServerConsoleProps {
+  server: Server;
+  navigation: ConsoleScreenProps['navigation'];
+}
+
+function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement {
+  const { sessions, network } = useStores();
+  const session = useStore(sessions, (state) => selectSession(state, server.id));
+  const isOnline = useStore(network, (state) => state.isConnected);
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const { height } = useWindowDimensions();
+  const search = useOutputSearch();
+  const actions = useCommandActions(server.id);
+  const blockMenu = useSheetTarget<CommandBlock>();
+  const [openSheet, setOpenSheet] = useState<'history' | 'disconnect' | null>(null);
+
+  const isCompact = isKeyboardVisible || height < MIN_FULL_TOOLBAR_HEIGHT;
+  const isRunning = session.state === 'running';
+  const canRun = isOnline && session.state === 'connected';
+  const closeSheet = (): void => setOpenSheet(null);
+  const disconnect = (): void => void sessions.getState().disconnect(server.id);
+
+  useEffect(() => {
+    // After a refusal, connecting asks for the password at once. The banner explains why first.
+    const { failure } = selectSession(sessions.getState(), server.id);
+    if (failure?.kind !== 'signInRefused') void sessions.getState().connect(server.id);
+  }, [server.id, sessions]);
+
+  const toolbar = (
+    <ConsoleToolbar
+      serverId={server.id}
+      state={session.state}
+      isCompact={isCompact}
+      onOpenHistory={() => setOpenSheet('history')}
+      onDisconnect={isRunning ? () => setOpenSheet('disconnect') : disconnect}
+    />
+  );
+
+  return (
+    <Screen
+      isFullWidth
+      header={
+        <ConsoleHeader
+          serverName={server.name}
+          session={session}
+          onBack={() => navigation.goBack()}
+          onFind={search.isOpen ? search.close : () => search.open(selectOutput(sessions.getState(), server.id).lines)}
+        />
+      }
+      footer={
+        <>
+          {!isCompact && <View style={styles.toolbar}>{toolbar}</View>}
+          <CommandInputBar
+            serverId={server.id}
+            enteredComputer={session.enteredComputer}
+            canSend={canRun}
+            compactToolbar={isCompact && toolbar}
+            onSend={() => {
+              search.close();
+              actions.sendDraft();
+            }}
+          />
+        </>
+      }
+    >
+      {search.isOpen && <FindBar search={search} />}
+      <ConnectionBanner
+        server={server}
+        session={session}
+        onEditServer={(serverId) => navigation.navigate('ServerForm', { serverId })}
+      />
+      <OutputPane serverId={server.id} session={session} search={search} onOpenBlockMenu={blockMenu.open} />
+
+      <HistorySheet
+        isVisible={openSheet === 'history'}
+        server={server}
+        isCommandRunning={isRunning}
+        onClose={closeSheet}
+        onSelect={actions.insertHistoryEntry}
+      />
+      <ConfirmSheet
+        isVisible={openSheet === 'disconnect'}
+        title="Disconnect now?"
+        icon="lan-disconnect"
+        message="A command is still running. Disconnecting ends it, and its result will be unknown."
+        confirmLabel="Disconnect anyway"
+        isDestructive
+        onClose={closeSheet}
+        onConfirm={disconnect}
+      />
+      {actions.maskedValuesSheet.target && (
+        <MaskedValuesSheet
+          isVisible={actions.maskedValuesSheet.isVisible}
+          request={actions.maskedValuesSheet.target}
+          onClose={actions.maskedValuesSheet.close}
+        />
+      )}
+      {blockMenu.target && (
+        <BlockMenuSheet
+          isVisible={blockMenu.isVisible}
+          serverId={server.id}
+          block={blockMenu.target}
+          canRun={canRun}
+          onRunAgain={(block) => actions.runCommand(block.command)}
+          onClose={blockMenu.close}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  toolbar: { borderBottomWidth: 1, borderBottomColor: colors.border },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+
+import { Toolbar, type ToolbarItem } from '@/components/ui/Toolbar';
+import { useStores } from '@/contexts/AppContext';
+import type { SessionState } from '@/services/remote/RemoteSession';
+import { isSessionOpen } from '@/stores/sessions/sessionReducer';
+
+interface ConsoleToolbarProps {
+  serverId: string;
+  state: SessionState;
+  isCompact: boolean;
+  onOpenHistory: () => void;
+  onDisconnect: () => void;
+}
+
+export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
+  const { serverId, state, isCompact } = props;
+  const { sessions } = useStores();
+  const isRunning = state === 'running';
+
+  const items: ToolbarItem[] = [
+    { label: 'History', icon: 'history', onPress: props.onOpenHistory },
+    {
+      label: 'Stop',
+      icon: 'stop-circle-outline',
+      color: isRunning ? 'error' : undefined,
+      isDisabled: !isRunning,
+      onPress: () => sessions.getState().interrupt(serverId),
+    },
+    {
+      label: 'Disconnect',
+      icon: 'lan-disconnect',
+      isDisabled: !isSessionOpen(state) && state !== 'connecting',
+      onPress: props.onDisconnect,
+    },
+  ];
+  return <Toolbar items={items} isCompact={isCompact} />;
+}

@@ -1,0 +1,60 @@
+import { format } from 'date-fns';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/ui/AppText';
+import { Icon } from '@/components/ui/Icon';
+import { IconButton } from '@/components/ui/IconButton';
+import { spacing } from '@/constants/theme';
+import type { CommandBlock } from '@/stores/sessions/SessionOutput';
+import { formatDuration } from '@/utils/formatDuration';
+
+import { getStatusAppearance } from '../commandStatus';
+import { BlockFrame } from './BlockFrame';
+
+interface BlockFooterProps {
+  block: CommandBlock;
+  /** The block has lines wider than the screen, so it offers the wrap toggle. */
+  isWide: boolean;
+  isWrapped: boolean;
+  onToggleWrap: () => void;
+  onCopy: () => void;
+  onOpenMenu: () => void;
+}
+
+/** The last row of a finished command. */
+export function BlockFooter(props: BlockFooterProps): ReactElement {
+  const { block, isWide, isWrapped, onToggleWrap, onCopy, onOpenMenu } = props;
+  const { label, icon, color } = getStatusAppearance(block.result);
+  const timing = `${format(block.startedAt, 'H:mm')} · ${formatDuration(block.durationMs ?? 0)}`;
+  const isIconSufficient = label === 'OK' || label === 'Error';
+
+  return (
+    <BlockFrame part="bottom" edgeColor={color}>
+      <View style={styles.row}>
+        <View accessible role="img" aria-label={label}>
+          <Icon name={icon} size={16} color={color} />
+        </View>
+        <AppText variant="caption" color="textMuted" style={styles.summary}>
+          {isIconSufficient ? timing : `${label} · ${timing}`}
+        </AppText>
+        {isWide && (
+          <IconButton
+            variant="plain"
+            icon={isWrapped ? 'arrow-left-right' : 'wrap'}
+            color="accent"
+            label={isWrapped ? 'Scroll long lines sideways' : 'Wrap long lines'}
+            onPress={onToggleWrap}
+          />
+        )}
+        <IconButton variant="plain" icon="content-copy" label="Copy output" onPress={onCopy} />
+        <IconButton variant="plain" icon="dots-horizontal" label="More actions" onPress={onOpenMenu} />
+      </View>
+    </BlockFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1, marginLeft: spacing.sm },
+});
