@@ -37,6 +37,10 @@ export const MAX_PBKDF2_ITERATIONS = 600_000;
 export const MAX_PSRP_MESSAGE_BYTES = 32 * MEGABYTE;
 export const MAX_XML_DEPTH = 100;
 
+export const MAX_GATEWAY_REDIRECTS = 10;
+/** The input limit of the gateway is not documented. ASP.NET page methods accept about 100,000 characters by default. */
+export const MAX_GATEWAY_LINE_LENGTH = 20_000;
+
 export const MAX_PRIVATE_KEY_BYTES = 64 * KILOBYTE;
 export const MAX_HELP_FILE_BYTES = 20 * MEGABYTE;
 export const MAX_FEED_BYTES = 5 * MEGABYTE;

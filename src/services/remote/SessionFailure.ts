@@ -22,6 +22,7 @@ type FailureCause =
         | 'untrustedCertificate'
         | 'notAGateway'
         | 'gatewayError'
+        | 'gatewayInUse'
         | 'protocolError'
         | 'connectionLost'
         | 'endedByServer';

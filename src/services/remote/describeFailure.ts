@@ -31,6 +31,10 @@ const DESCRIPTIONS: Record<SessionFailure['kind'], FailureDescription> = {
   },
   notAGateway: { title: 'No web gateway at this address', message: 'Check the host, the port and the path.' },
   gatewayError: { title: 'The gateway reported a problem', message: 'Try again in a moment.' },
+  gatewayInUse: {
+    title: 'Another web gateway is connected',
+    message: 'This phone can keep one gateway connection at a time. Disconnect the other one first.',
+  },
   protocolError: {
     title: 'The server sent an unexpected reply',
     message: 'Check that the host and port belong to this kind of server.',

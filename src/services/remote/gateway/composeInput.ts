@@ -1,0 +1,65 @@
+import { MAX_GATEWAY_LINE_LENGTH } from '@/constants/limits';
+import { quoteArgument, quoteString } from '@/powershell/quoteArgument';
+
+import type { ScriptArgument, ScriptRun } from '../RemoteSession';
+
+/** Returns source for one argument value. A secure string is never typed into the page: the gateway asks for it. */
+function composeValue(name: string, argument: ScriptArgument): string {
+  switch (argument.kind) {
+    case 'string':
+      return quoteArgument(argument.value);
+    case 'number':
+      return `(${argument.value})`;
+    case 'boolean':
+      return argument.value ? '$true' : '$false';
+    case 'list':
+      return `@(${argument.value.map(quoteString).join(', ')})`;
+    case 'expression':
+      return `$(${argument.value})`;
+    case 'secureString':
+      return `(Read-Host -AsSecureString -Prompt ${quoteString(name)})`;
+  }
+}
+
+function composeArguments({ parameters }: ScriptRun): string {
+  return Object.entries(parameters)
+    .map(([name, argument]) => ` -${name}:${composeValue(name, argument)}`)
+    .join('');
+}
+
+/** Source that checks the syntax and `#requires`, then runs the script in a scope of its own. */
+export function composeScriptCall(script: ScriptRun): string {
+  return `& (New-PoshdeckScript ${quoteString(script.body)})${composeArguments(script)}`;
+}
+
+/** For a page without the server functions. The result is one line. */
+export function composeStandaloneScriptCall(script: ScriptRun): string {
+  return `& ([scriptblock]::Create(${quoteString(script.body)}))${composeArguments(script)}`;
+}
+
+export function composeSingleLine(source: string): string {
+  return /[\r\n]/.test(source) ? `. ([scriptblock]::Create(${quoteString(source)}))` : source;
+}
+
+function quoteInChunks(text: string): string[] {
+  const literal = text.length > MAX_GATEWAY_LINE_LENGTH ? null : quoteString(text);
+  if (literal !== null && literal.length <= MAX_GATEWAY_LINE_LENGTH) return [literal];
+  const middleIndex = Math.floor(text.length / 2);
+  return [...quoteInChunks(text.slice(0, middleIndex)), ...quoteInChunks(text.slice(middleIndex))];
+}
+
+/** Takes the id that the server puts in the markers of that line's output. */
+export type LineTemplate = (markerId: string) => string;
+
+/** `uploadLines` store a source that is too long for one line. Nothing of it runs before `commandLine`. */
+export function composeCommandLines(source: string): { uploadLines: LineTemplate[]; commandLine: LineTemplate } {
+  const literals = quoteInChunks(source);
+  const isUploaded = literals.length > 1;
+  return {
+    uploadLines: isUploaded
+      ? literals.map((literal, index) => (markerId) => `Add-PoshdeckChunk '${markerId}' ${index} ${literal}`)
+      : [],
+    commandLine: (markerId) =>
+      `. Invoke-PoshdeckCommand '${markerId}' ${isUploaded ? '(Read-PoshdeckChunks)' : literals.join('')}`,
+  };
+}
