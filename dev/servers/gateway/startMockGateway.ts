@@ -1,0 +1,29 @@
+import { once } from 'node:events';
+import { createServer } from 'node:https';
+import type { AddressInfo } from 'node:net';
+
+import { MockGateway, type MockGatewayOptions } from './MockGateway';
+import type { RunspacePool } from './RunspacePool';
+
+export interface RunningMockGateway {
+  gateway: MockGateway;
+  port: number;
+  stop(): void;
+}
+
+/** Serves a mock gateway over HTTPS on a free loopback port. */
+export async function startMockGateway(pool: RunspacePool, options?: MockGatewayOptions): Promise<RunningMockGateway> {
+  const gateway = new MockGateway(pool, options);
+  const server = createServer(pool.tlsIdentity, (request, response) => {
+    gateway.handleRequest(request, response).catch(() => response.destroy());
+  });
+  await once(server.listen(0, '127.0.0.1'), 'listening');
+  return {
+    gateway,
+    port: (server.address() as AddressInfo).port,
+    stop: () => {
+      server.close().closeAllConnections();
+      gateway.endAllSessions();
+    },
+  };
+}
