@@ -35,7 +35,12 @@ export const MAX_RSA_MODULUS_BITS = 16_384;
 export const MAX_BCRYPT_ROUNDS = 128;
 export const MAX_PBKDF2_ITERATIONS = 600_000;
 export const MAX_PSRP_MESSAGE_BYTES = 32 * MEGABYTE;
+export const MAX_PSRP_PARTIAL_MESSAGES = 8;
 export const MAX_XML_DEPTH = 100;
+
+/** The server retains the first MAX_RETAINED_OBJECTS objects of each of the last MAX_RETAINED_RESULTS results. */
+export const MAX_RETAINED_RESULTS = 5;
+export const MAX_RETAINED_OBJECTS = 1000;
 
 export const MAX_GATEWAY_REDIRECTS = 10;
 /** The input limit of the gateway is not documented. ASP.NET page methods accept about 100,000 characters by default. */
