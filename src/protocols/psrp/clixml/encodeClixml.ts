@@ -1,0 +1,54 @@
+import { escapeText } from './clixmlText';
+import type { ClixmlObject, ClixmlValue } from './ClixmlValue';
+
+export function encodeClixml(value: ClixmlValue): string {
+  return new ClixmlEncoder().encodeValue(value);
+}
+
+class ClixmlEncoder {
+  private nextRefId = 0;
+
+  encodeValue(value: ClixmlValue, name?: string): string {
+    const attributes = name === undefined ? '' : ` N="${escapeText(name)}"`;
+    if (value === null) return `<Nil${attributes} />`;
+    if (typeof value === 'string') return encodeElement('S', escapeText(value), attributes);
+    if (typeof value === 'boolean') return encodeElement('B', String(value), attributes);
+    if (typeof value === 'number') return encodeElement(getNumberTagName(value), String(value), attributes);
+    if (value.kind === 'primitive') return encodeElement(value.tagName, escapeText(value.text), attributes);
+    const refId = this.nextRefId++;
+    return encodeElement('Obj', this.encodeObjectContent(value, refId), `${attributes} RefId="${refId}"`);
+  }
+
+  private encodeObjectContent(object: ClixmlObject, refId: number): string {
+    let xml = '';
+    if (object.typeNames) {
+      const typeElements = object.typeNames.map((typeName) => encodeElement('T', escapeText(typeName)));
+      xml += encodeElement('TN', typeElements.join(''), ` RefId="${refId}"`);
+    }
+    if (object.displayText !== undefined) xml += encodeElement('ToString', escapeText(object.displayText));
+    if (object.baseValue !== undefined) xml += this.encodeValue(object.baseValue);
+    if (object.items) xml += encodeElement('LST', object.items.map((item) => this.encodeValue(item)).join(''));
+    if (object.entries) {
+      const entryElements = object.entries.map(([key, value]) =>
+        encodeElement('En', this.encodeValue(key, 'Key') + this.encodeValue(value, 'Value')),
+      );
+      xml += encodeElement('DCT', entryElements.join(''));
+    }
+    if (object.adaptedProperties) xml += encodeElement('Props', this.encodeProperties(object.adaptedProperties));
+    if (object.extendedProperties) xml += encodeElement('MS', this.encodeProperties(object.extendedProperties));
+    return xml;
+  }
+
+  private encodeProperties(properties: Map<string, ClixmlValue>): string {
+    return [...properties].map(([name, value]) => this.encodeValue(value, name)).join('');
+  }
+}
+
+function encodeElement(tagName: string, content: string, attributes = ''): string {
+  return `<${tagName}${attributes}>${content}</${tagName}>`;
+}
+
+function getNumberTagName(value: number): string {
+  if (value === (value | 0)) return 'I32';
+  return Number.isSafeInteger(value) ? 'I64' : 'Db';
+}

@@ -1,0 +1,30 @@
+/** Writes a script into a new directory that only the user can read, and returns the path of the file. */
+export const WRITE_SCRIPT_FILE_SCRIPT = String.raw`
+param([string] $DirectoryName, [string] $FileName, [string] $Body)
+Set-StrictMode -Off
+$ErrorActionPreference = 'Stop'
+$WhatIfPreference = $false
+$ConfirmPreference = 'High'
+$PSDefaultParameterValues = @{}
+
+# On Windows, TEMP is already private to the user.
+$isUnix = $IsLinux -or $IsMacOS
+$parent = if (-not $isUnix) { $env:TEMP } elseif ($env:TMPDIR) { $env:TMPDIR } else { '/tmp' }
+$directory = (New-Item -ItemType Directory -Path (Join-Path $parent $DirectoryName)).FullName
+if ($isUnix) {
+    $earlierExitCode = $global:LASTEXITCODE
+    chmod 700 $directory
+    if ($global:LASTEXITCODE -ne 0) { throw "Cannot restrict the permissions of $directory." }
+    $global:LASTEXITCODE = $earlierExitCode
+}
+
+# Covers a connection that ends before the app removes the directory.
+if ($ExecutionContext.SessionState.LanguageMode -eq 'FullLanguage') {
+    $removeDirectory = { Remove-Item -LiteralPath $directory -Recurse -Force -ErrorAction Ignore }.GetNewClosure()
+    Register-EngineEvent -SourceIdentifier PowerShell.Exiting -SupportEvent -Action $removeDirectory
+}
+
+$path = Join-Path $directory $FileName
+Set-Content -LiteralPath $path -Value $Body -Encoding UTF8 -NoNewline
+$path
+`;
