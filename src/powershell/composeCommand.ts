@@ -15,19 +15,21 @@ export function composeCommand(
   metadata: CommandMetadata,
   commandArguments: Record<string, CommandArgument>,
 ): string {
-  const switchNames = [...metadata.parameters, ...getCommonParameters(metadata)]
-    .filter((parameter) => getValueType(parameter) === 'switch')
-    .map((parameter) => parameter.name);
+  const valueTypes = new Map(
+    [...metadata.parameters, ...getCommonParameters(metadata)].map((parameter) => [parameter.name, getValueType(parameter)]),
+  );
   const argumentTexts = Object.entries(commandArguments).map(([parameterName, argument]) => {
     // Names come from servers and imported help, so one that is not a plain word must not become code.
     const parameter = PLAIN_PARAMETER_NAME.test(parameterName) ? `-${parameterName}` : quoteString(`-${parameterName}`);
-    if (!switchNames.includes(parameterName)) return `${parameter} ${formatArgument(argument)}`;
-    return argument.value === true ? parameter : `${parameter}:${formatArgument(argument)}`;
+    const valueType = valueTypes.get(parameterName);
+    const value = formatArgument(argument, valueType === 'integer' || valueType === 'decimal');
+    if (valueType !== 'switch') return `${parameter} ${value}`;
+    return argument.value === true ? parameter : `${parameter}:${value}`;
   });
   return [PLAIN_COMMAND_NAME.test(name) ? name : `& ${quoteString(name)}`, ...argumentTexts].join(' ');
 }
 
-function formatArgument(argument: CommandArgument): string {
+function formatArgument(argument: CommandArgument, isNumeric: boolean): string {
   switch (argument.kind) {
     case 'string':
       return quoteArgument(argument.value);
@@ -37,7 +39,7 @@ function formatArgument(argument: CommandArgument): string {
     case 'boolean':
       return `$${argument.value}`;
     case 'list':
-      return argument.value.length === 0 ? '@()' : argument.value.map(quoteArgument).join(', ');
+      return argument.value.map((item) => (isNumeric && /^\d+$/.test(item) ? item : quoteArgument(item))).join(', ') || '@()';
     case 'expression':
       return formatExpression(argument.value.trim());
     case 'secureString':
