@@ -16,7 +16,10 @@ export function composeCommand(
   commandArguments: Record<string, CommandArgument>,
 ): string {
   const valueTypes = new Map(
-    [...metadata.parameters, ...getCommonParameters(metadata)].map((parameter) => [parameter.name, getValueType(parameter)]),
+    [...metadata.parameters, ...getCommonParameters(metadata)].map((parameter) => [
+      parameter.name,
+      getValueType(parameter),
+    ]),
   );
   const argumentTexts = Object.entries(commandArguments).map(([parameterName, argument]) => {
     // Names come from servers and imported help, so one that is not a plain word must not become code.
@@ -39,7 +42,9 @@ function formatArgument(argument: CommandArgument, isNumeric: boolean): string {
     case 'boolean':
       return `$${argument.value}`;
     case 'list':
-      return argument.value.map((item) => (isNumeric && /^\d+$/.test(item) ? item : quoteArgument(item))).join(', ') || '@()';
+      return (
+        argument.value.map((item) => (isNumeric && /^\d+$/.test(item) ? item : quoteArgument(item))).join(', ') || '@()'
+      );
     case 'expression':
       return formatExpression(argument.value.trim());
     case 'secureString':

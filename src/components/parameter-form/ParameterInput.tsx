@@ -61,7 +61,12 @@ function ValueInput({ field, entry, errorMessage, onChange }: ParameterInputProp
     );
   }
 
-  const inputProps = { field, values: entry.values, errorMessage, onChange: (values: string[]) => onChange({ values }) };
+  const inputProps = {
+    field,
+    values: entry.values,
+    errorMessage,
+    onChange: (values: string[]) => onChange({ values }),
+  };
   switch (field.inputKind) {
     case 'boolean':
       return (

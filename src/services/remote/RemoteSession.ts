@@ -1,3 +1,5 @@
+import type { CommandArgument } from '@/powershell/CommandArgument';
+
 import type { EventEmitter } from 'eventemitter3';
 
 import type { Server, StartMethod, TrustedHostKey } from '../storage/serverSchema';
@@ -28,14 +30,7 @@ export interface CommandResult {
   capturedObjects?: { resultId: number; objectCount: number };
 }
 
-export type ScriptArgument =
-  | { kind: 'string'; value: string }
-  | { kind: 'number'; value: number }
-  | { kind: 'boolean'; value: boolean }
-  | { kind: 'list'; value: string[] }
-  /** PowerShell source that the user explicitly asked the server to evaluate. */
-  | { kind: 'expression'; value: string }
-  | { kind: 'secureString'; value: string };
+export type ScriptArgument = CommandArgument;
 
 export interface ScriptRun {
   name: string;
