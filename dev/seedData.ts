@@ -6,6 +6,7 @@ import type { Server } from '@/services/storage/serverSchema';
 import { createAppStores, type AppStores } from '@/stores/createAppStores';
 
 import type { DevConfiguration } from './DevConfiguration';
+import { seedScripts } from './seedScripts';
 
 const FAKE_PASSWORD = 'demo';
 
@@ -41,4 +42,5 @@ export async function seedData(services: AppServices, devConfiguration?: DevConf
   if ((await services.keyValueStore.getAllKeys()).length > 0) return;
   const stores = await createAppStores(services);
   await seedServers(stores, devConfiguration);
+  await seedScripts(stores);
 }

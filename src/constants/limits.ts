@@ -85,3 +85,12 @@ export const MAX_STORED_VALUE_BYTES = 1.5 * MEGABYTE;
 export const MAX_STORAGE_BYTES = 256 * MEGABYTE;
 /** Some iOS releases refuse a keychain value above 2,048 bytes. */
 export const MAX_SECRET_CHUNK_BYTES = 2000;
+
+/** These bound the editor's work for one keystroke. A longer line is shown without colours. */
+export const MAX_COLORED_LINE_LENGTH = 20_000;
+export const MAX_BRACKET_SEARCH_LINES = 300;
+export const MAX_EDITOR_MATCH_COUNT = 1000;
+/** The time from an edit to the write of its draft. */
+export const DRAFT_SAVE_DELAY_MS = 500;
+/** A longer script is not scanned for commands that change the server, and always asks before it runs. */
+export const MAX_REVIEWED_SCRIPT_LENGTH = 100_000;

@@ -18,6 +18,11 @@ export function hasScriptExtension(fileName: string): boolean {
   return EXTENSION_PATTERN.test(fileName);
 }
 
+/** A module and a data file are loaded by other code, not run. */
+export function isRunnableScriptName(name: string): boolean {
+  return /\.ps1$/i.test(name);
+}
+
 /** Returns a valid file name that differs from each of `takenNames` in more than case. */
 export function createUniqueScriptName(requestedName: string, takenNames: string[]): string {
   const fileName = requestedName.trim().normalize().replace(RESERVED_CHARACTER_PATTERN, '_');

@@ -1,4 +1,8 @@
-export interface ScriptTemplate {
+export type TemplateTopic =
+  'disks' | 'services' | 'events' | 'updates' | 'processes' | 'files' | 'certificates' | 'network' | 'fleet';
+
+interface ScriptTemplate {
+  topic: TemplateTopic;
   title: string;
   name: string;
   /** Valid in Windows PowerShell 5.1 and PowerShell 7. Its first line is its synopsis. */
@@ -7,6 +11,7 @@ export interface ScriptTemplate {
 
 export const SCRIPT_TEMPLATES: ScriptTemplate[] = [
   {
+    topic: 'disks',
     title: 'Low disk space',
     name: 'Get-LowDisk.ps1',
     body: String.raw`# Lists drives that are low on space
@@ -34,6 +39,7 @@ if ($lowDrives) { $lowDrives } else { "Every drive has more than $MinimumFreePer
 `,
   },
   {
+    topic: 'services',
     title: 'Stopped automatic services',
     name: 'Get-StoppedService.ps1',
     body: String.raw`# Lists automatic services that are not running
@@ -53,6 +59,7 @@ if ($Start) {
 `,
   },
   {
+    topic: 'events',
     title: 'Recent errors',
     name: 'Get-RecentError.ps1',
     body: String.raw`# Shows recent errors from an event log
@@ -74,6 +81,7 @@ try {
 `,
   },
   {
+    topic: 'updates',
     title: 'Pending reboot',
     name: 'Test-PendingReboot.ps1',
     body: String.raw`# Checks whether Windows is waiting for a restart
@@ -95,6 +103,7 @@ $reasons = @(
 `,
   },
   {
+    topic: 'processes',
     title: 'Busiest processes',
     name: 'Get-TopProcess.ps1',
     body: String.raw`# Lists the processes that use the most CPU or memory now
@@ -120,6 +129,7 @@ Get-Process | ForEach-Object {
 `,
   },
   {
+    topic: 'files',
     title: 'Largest files',
     name: 'Get-LargestFile.ps1',
     body: String.raw`# Finds the largest files under a folder
@@ -138,6 +148,7 @@ Get-ChildItem -LiteralPath $directory.FullName -File -Recurse -Force -ErrorActio
 `,
   },
   {
+    topic: 'certificates',
     title: 'Expiring certificates',
     name: 'Get-ExpiringCertificate.ps1',
     body: String.raw`# Lists computer certificates that have expired or expire soon
@@ -153,6 +164,7 @@ $certificates | Sort-Object NotAfter | Select-Object NotAfter, Subject, Thumbpri
 `,
   },
   {
+    topic: 'network',
     title: 'Port check',
     name: 'Test-Port.ps1',
     body: String.raw`# Checks whether this server can reach a TCP port
@@ -179,6 +191,7 @@ foreach ($name in $ComputerName) {
 `,
   },
   {
+    topic: 'fleet',
     title: 'Many computers at once',
     name: 'Get-FleetHealth.ps1',
     body: String.raw`# Checks hundreds of computers from this server with Invoke-Command

@@ -64,7 +64,11 @@ export class ScriptRepository {
 
   async writeDraft(scriptId: string, { text, savedAt }: ScriptDraft): Promise<void> {
     const draftKey = getDraftKey(scriptId);
-    const previous = await this.records.readRecord(draftKey, draftSchema);
+    const previous = await this.records.readRecord(draftKey, draftSchema).catch((error: unknown) => {
+      // RecordStorage preserves a damaged record before it is overwritten.
+      if (error instanceof UnreadableRecordError) return null;
+      throw error;
+    });
     const storedText = await this.writeChunks(draftKey, text, previous ?? undefined);
     await this.records.writeRecord(draftKey, { ...storedText, savedAt });
     if (previous) await this.removeUnreferencedRecords(listChunkKeys(draftKey, previous));
