@@ -1,8 +1,137 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
 
+import { Button } from '@/components/ui/Button';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { IconButton } from '@/components/ui/IconButton';
+import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { SearchField } from '@/components/ui/SearchField';
+import { StatusBanner } from '@/components/ui/StatusBanner';
+import { SwipeActions } from '@/components/ui/SwipeActions';
+import { UnreadableRecordsBanner } from '@/components/UnreadableRecordsBanner';
+import { spacing } from '@/constants/theme';
+import { useStores } from '@/contexts/AppContext';
+import { useSheetTarget } from '@/hooks/useSheetTarget';
+import { describeFailure } from '@/services/remote/describeFailure';
+import { filterServers } from '@/services/servers/groupServers';
+import type { Server } from '@/services/storage/serverSchema';
+import { isSessionOpen } from '@/stores/sessions/sessionReducer';
+import { selectSession, type SessionsState } from '@/stores/sessions/sessionsStore';
+
+import { DeleteServerSheet } from './DeleteServerSheet';
+import { ServerCard } from './ServerCard';
+import { ServerList } from './ServerList';
+
+function selectConnectedCount({ sessions }: SessionsState): number {
+  return Object.values(sessions).filter((session) => session && isSessionOpen(session.state)).length;
+}
 
 export function ServersScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="Servers" />}>{null}</Screen>;
+  const navigation = useNavigation();
+  const stores = useStores();
+  const servers = useStore(stores.servers, (state) => state.servers);
+  const connectedCount = useStore(stores.sessions, selectConnectedCount);
+  const isOnline = useStore(stores.network, (state) => state.isConnected);
+  const [searchText, setSearchText] = useState('');
+  const matchingServers = useMemo(() => filterServers(servers, searchText), [servers, searchText]);
+  const menu = useSheetTarget<Server>();
+  const deletion = useSheetTarget<Server>();
+
+  const addServer = (): void => navigation.navigate('ServerForm');
+
+  function createSwipeActions(server: Server): MenuItem[] {
+    return [
+      {
+        label: 'Edit',
+        icon: 'pencil-outline',
+        onPress: () => navigation.navigate('ServerForm', { serverId: server.id }),
+      },
+      { label: 'Delete', icon: 'trash-can-outline', isDestructive: true, onPress: () => deletion.open(server) },
+    ];
+  }
+
+  function createMenuItems(server: Server): MenuItem[] {
+    const sessions = stores.sessions.getState();
+    const disconnect: MenuItem = {
+      label: 'Disconnect',
+      icon: 'lan-disconnect',
+      onPress: () => void sessions.disconnect(server.id),
+    };
+    return [
+      ...(isSessionOpen(selectSession(sessions, server.id).state) ? [disconnect] : []),
+      {
+        label: 'Duplicate',
+        icon: 'content-duplicate',
+        onPress: () => navigation.navigate('ServerForm', { serverId: server.id, isDuplicate: true }),
+      },
+      ...createSwipeActions(server),
+    ];
+  }
+
+  function renderServer(server: Server): ReactElement {
+    return (
+      // The key keeps a recycled row from showing the previous server's open actions.
+      <SwipeActions key={server.id} actions={createSwipeActions(server)}>
+        <ServerCard
+          server={server}
+          onPress={() => navigation.navigate('Console', { serverId: server.id })}
+          onLongPress={() => menu.open(server)}
+        />
+      </SwipeActions>
+    );
+  }
+
+  return (
+    <Screen
+      header={
+        <ScreenHeader
+          title="Servers"
+          subtitle={servers.length > 0 ? `${connectedCount} connected` : undefined}
+          trailing={<IconButton icon="plus" label="New server" onPress={addServer} />}
+        />
+      }
+    >
+      <View style={styles.controls}>
+        {!isOnline && (
+          <StatusBanner tone="warning" icon="wifi-off" title={describeFailure({ kind: 'offline' }).title} />
+        )}
+        <UnreadableRecordsBanner />
+        {servers.length > 0 && (
+          <SearchField placeholder="Search servers" value={searchText} onChangeText={setSearchText} />
+        )}
+      </View>
+      {servers.length === 0 && (
+        <EmptyState
+          icon="server-plus"
+          title="No servers yet"
+          message="Add a server that runs PowerShell over SSH or the web access gateway."
+        >
+          <Button icon="plus" label="Add server" onPress={addServer} />
+        </EmptyState>
+      )}
+      {servers.length > 0 && matchingServers.length === 0 && (
+        <EmptyState icon="magnify" title="No matching servers" message="Search by name, host, username or group." />
+      )}
+      {matchingServers.length > 0 && <ServerList servers={matchingServers} renderServer={renderServer} />}
+      {menu.target && (
+        <MenuSheet
+          isVisible={menu.isVisible}
+          title={menu.target.name}
+          items={createMenuItems(menu.target)}
+          onClose={menu.close}
+        />
+      )}
+      {deletion.target && (
+        <DeleteServerSheet server={deletion.target} isVisible={deletion.isVisible} onClose={deletion.close} />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md },
+});
