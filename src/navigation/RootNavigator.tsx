@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+import { ScriptEditorScreen } from '@/screens/scripts/editor/ScriptEditorScreen';
 
 import { navigatorOptions } from './navigatorOptions';
 import type { RootStackParams } from './routes';
@@ -14,6 +15,7 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator {...navigatorOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Console" component={ConsoleScreen} />
+      <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} getId={({ params }) => params.scriptId} />
     </Stack.Navigator>
   );
 }

@@ -20,6 +20,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Console: { serverId: string };
+  /** `errorPosition` is one-based, and is marked and scrolled to. */
+  ScriptEditor: { scriptId: string; errorPosition?: { line: number; column: number } };
   ServerForm: { serverId: string } | undefined;
 };
 

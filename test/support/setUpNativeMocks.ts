@@ -17,3 +17,5 @@ Object.assign(globalThis, { TextDecoder });
 
 // The default of one second is too short for a sheet's animation on a loaded machine.
 configure({ asyncUtilTimeout: 10_000 });
+
+jest.mock('@/screens/scripts/editor/CodeEditor', () => jest.requireActual<object>('./FakeCodeEditor'));

@@ -1,0 +1,185 @@
+import { createStore, type StoreApi } from 'zustand';
+
+import { DRAFT_SAVE_DELAY_MS } from '@/constants/limits';
+import { hasSignatureBlock } from '@/services/scripts/hasSignatureBlock';
+import { getFirstLineEnding, normalizeLineEndings, restoreLineEndings } from '@/services/scripts/lineEndings';
+import type { ScriptDraft } from '@/services/storage/ScriptRepository';
+import type { Script, ScriptEncoding } from '@/services/storage/scriptSchema';
+import type { ScriptsStore } from '@/stores/scriptsStore';
+import { getUserMessage } from '@/utils/UserFacingError';
+
+import type { EditorDocument, EditorStatus, TextChange } from './editorBridge';
+import { measureEditorText } from './measureEditorText';
+
+/** The stored script, with its body also as the editor's LF text. */
+interface SavedVersion {
+  script: Script;
+  body: string;
+  text: string;
+}
+
+type EditorPhase =
+  | { name: 'loading' }
+  | { name: 'failed'; message: string }
+  | { name: 'draftOffered'; draft: ScriptDraft }
+  | { name: 'editing' };
+
+interface EditorState {
+  phase: EditorPhase;
+  isModified: boolean;
+  isSigned: boolean;
+  hasDraftFailed: boolean;
+  /** `null` until the editor page has shown the text. */
+  status: EditorStatus | null;
+  /** Increases when the editor page must load the text again. */
+  documentVersion: number;
+  loadScript: () => Promise<void>;
+  answerDraftOffer: (answer: 'restore' | 'discard') => void;
+  getDocument: () => EditorDocument;
+  applyUpdate: (changes: TextChange[], status: EditorStatus) => void;
+  /** The text with the file's line endings. */
+  getBody: () => string;
+  /** The selected text, preceded by white space that keeps its line and column numbers. */
+  getPaddedSelection: () => string;
+  /** Rejects when the text cannot be saved, and then changes nothing. */
+  saveScript: (encoding?: ScriptEncoding) => Promise<void>;
+  discardChanges: () => void;
+  /** Writes a pending draft now. */
+  flushDraft: () => void;
+  /** Follows a save from elsewhere, such as cloud sync. Unsaved changes stay in the editor. */
+  syncWithStoredScript: () => Promise<void>;
+}
+
+export type EditorStore = StoreApi<EditorState>;
+
+/** Holds the text of one open script. The editor page only mirrors it, so the text survives the end of the web view. */
+export function createEditorStore(scripts: ScriptsStore, scriptId: string): EditorStore {
+  const { readScript, readDraft, saveDraft, discardDraft, saveScript } = scripts.getState();
+  let saved: SavedVersion | null = null;
+  let text = '';
+  let draftTimer: ReturnType<typeof setTimeout> | null = null;
+  let pendingSave: Promise<unknown> = Promise.resolve();
+
+  return createStore<EditorState>((set, get) => {
+    function getSavedVersion(): SavedVersion {
+      if (!saved) throw new Error(`Script ${scriptId} has not been loaded`);
+      return saved;
+    }
+
+    function setSavedVersion(script: Script, body: string): SavedVersion {
+      saved = { script, body, text: normalizeLineEndings(body) };
+      set({ isSigned: hasSignatureBlock(body) });
+      return saved;
+    }
+
+    function setText(newText: string): void {
+      text = newText;
+      set({ isModified: text !== getSavedVersion().text });
+      draftTimer ??= setTimeout(get().flushDraft, DRAFT_SAVE_DELAY_MS);
+    }
+
+    function reloadDocument(): void {
+      set(({ documentVersion }) => ({ documentVersion: documentVersion + 1 }));
+    }
+
+    return {
+      phase: { name: 'loading' },
+      isModified: false,
+      isSigned: false,
+      hasDraftFailed: false,
+      status: null,
+      documentVersion: 0,
+
+      async loadScript() {
+        try {
+          const { script, body } = await readScript(scriptId);
+          text = setSavedVersion(script, body).text;
+          // Storage reports a damaged draft itself, and it must not lock the user out of the script.
+          const draft = await readDraft(scriptId).catch(() => null);
+          set({ phase: draft && draft.text !== text ? { name: 'draftOffered', draft } : { name: 'editing' } });
+        } catch (error) {
+          set({ phase: { name: 'failed', message: getUserMessage(error, 'Nothing was deleted. Try again.') } });
+        }
+      },
+
+      answerDraftOffer(answer) {
+        const { phase } = get();
+        if (phase.name !== 'draftOffered') return;
+        setText(answer === 'restore' ? phase.draft.text : text);
+        get().flushDraft();
+        set({ phase: { name: 'editing' } });
+      },
+
+      getDocument() {
+        const { script, body } = getSavedVersion();
+        const format = { encodingName: script.encoding.name, lineEndingLength: getFirstLineEnding(body).length };
+        const byteCount = get().isModified ? measureEditorText(text, format) : script.byteCount;
+        return { ...format, text, byteCount, cursorOffset: get().status?.selectionTo ?? 0 };
+      },
+
+      applyUpdate(changes, status) {
+        if (changes.length > 0) setText(applyTextChanges(text, changes));
+        set({ status });
+      },
+
+      getBody() {
+        const { body } = getSavedVersion();
+        return get().isModified ? restoreLineEndings(text, body) : body;
+      },
+
+      getPaddedSelection() {
+        const { selectionFrom = 0, selectionTo = 0 } = get().status ?? {};
+        const precedingLines = text.slice(0, selectionFrom).split('\n');
+        const indentation = ' '.repeat(precedingLines.at(-1)?.length ?? 0);
+        return '\n'.repeat(precedingLines.length - 1) + indentation + text.slice(selectionFrom, selectionTo);
+      },
+
+      async saveScript(newEncoding) {
+        if (!get().isModified && !newEncoding) return;
+        const body = get().getBody();
+        const encoding = newEncoding ?? getSavedVersion().script.encoding;
+        const save = saveScript(scriptId, { body, encoding }).then((script) => setSavedVersion(script, body));
+        pendingSave = save.catch(() => undefined);
+        await save;
+        // The user may have typed during the save.
+        setText(text);
+        if (newEncoding) reloadDocument();
+      },
+
+      discardChanges() {
+        setText(getSavedVersion().text);
+        get().flushDraft();
+      },
+
+      flushDraft() {
+        if (draftTimer === null) return;
+        clearTimeout(draftTimer);
+        draftTimer = null;
+        (get().isModified ? saveDraft(scriptId, text) : discardDraft(scriptId)).then(
+          () => set({ hasDraftFailed: false }),
+          () => set({ hasDraftFailed: true }),
+        );
+      },
+
+      async syncWithStoredScript() {
+        await pendingSave;
+        const storedScript = scripts.getState().scripts.find(({ id }) => id === scriptId);
+        if (!saved || !storedScript || storedScript.contentVersion === saved.script.contentVersion) return;
+        const { script, body } = await readScript(scriptId);
+        const storedText = setSavedVersion(script, body).text;
+        setText(get().isModified ? text : storedText);
+        reloadDocument();
+      },
+    };
+  });
+}
+
+function applyTextChanges(text: string, changes: TextChange[]): string {
+  let changedText = '';
+  let offset = 0;
+  for (const { from, to, insertedText } of changes) {
+    changedText += text.slice(offset, from) + insertedText;
+    offset = to;
+  }
+  return changedText + text.slice(offset);
+}
