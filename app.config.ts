@@ -43,6 +43,7 @@ const config: ExpoConfig = {
     ['expo-secure-store', { faceIDPermission: 'Poshdeck uses Face ID to unlock the app.' }],
     './plugins/withAsyncStorageSize',
     './plugins/withHiddenRecentsPreview',
+    './plugins/withUserCertificateAuthorities',
   ],
   extra: {
     appVersion: version,

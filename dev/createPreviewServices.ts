@@ -6,6 +6,7 @@ import type { DevConfiguration } from './DevConfiguration';
 import { browserNetworkMonitor } from './preview/browserNetworkMonitor';
 import { connectThroughProxy } from './preview/connectThroughProxy';
 import { createBrowserFileService } from './preview/createBrowserFileService';
+import { createGatewayStandIns } from './preview/createGatewayStandIns';
 import { createIndexedDbStores } from './preview/createIndexedDbStores';
 
 /** The browser's stand-ins for the device adapters. */
@@ -14,15 +15,17 @@ export function createPreviewServices(
   devConfiguration: DevConfiguration,
 ): AppServices {
   const stores = createIndexedDbStores();
+  const gatewayStandIns = createGatewayStandIns(devConfiguration.mockGateway);
   return {
     configuration,
     ...stores,
     files: createBrowserFileService(),
     network: browserNetworkMonitor,
-    fetch: (input, init) => fetch(input, init),
+    ...gatewayStandIns,
     cloudProviders: [],
     createSession: createSessionFactory({
       ...stores,
+      gatewayBrowser: gatewayStandIns.gateway.pages,
       connectStream: (host, port, signal) => connectThroughProxy(devConfiguration.tcpProxyUrl, host, port, signal),
     }),
     copyText: (text) => navigator.clipboard.writeText(text),

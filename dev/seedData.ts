@@ -27,6 +27,10 @@ async function seedServers(stores: AppStores, devConfiguration?: DevConfiguratio
     const trustedHostKey = { keyType: 'ecdsa-sha2-nistp256', fingerprint, trustedAt: now };
     await addServer({ name: 'This computer', group: 'Local', ...endpoint, trustedHostKey }, password);
   }
+  if (devConfiguration?.mockGateway) {
+    const { host, username, password } = devConfiguration.mockGateway;
+    await addServer({ name: 'Mock gateway', group: 'Local', protocol: 'web', host, port: 443, username }, password);
+  }
   const lastConnectedAt = subDays(now, 1).toISOString();
   await addServer(
     { name: 'Print server', group: 'Simulated', host: 'demo.test', username: 'CORP\\ops', lastConnectedAt },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 
+import { GatewayPageHost } from './components/gateway/GatewayPageHost';
 import { PromptHost } from './components/prompts/PromptHost';
 import { useConnectionChecks } from './hooks/useConnectionChecks';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -10,6 +11,7 @@ export function AppContent(): ReactElement {
   return (
     <>
       <RootNavigator />
+      <GatewayPageHost />
       <PromptHost />
     </>
   );

@@ -9,7 +9,7 @@ import { startLocalServers } from './startLocalServers';
 const DEV_DIRECTORY = path.resolve(__dirname, '..');
 const SSH_PORT = 2222;
 
-function printLogins({ localSsh }: DevConfiguration): void {
+function printLogins({ localSsh, mockGateway }: DevConfiguration): void {
   console.log('\nTest servers');
   console.log(
     localSsh
@@ -17,6 +17,10 @@ function printLogins({ localSsh }: DevConfiguration): void {
           `                   ${localSsh.fingerprint}`
       : '  Real PowerShell  not started, because pwsh is not on the PATH',
   );
+  if (mockGateway) {
+    const { host, username, password } = mockGateway;
+    console.log(`  Mock gateway     web ${host} (browser preview only)  user ${username}  password ${password}`);
+  }
   console.log('  Simulated        demo.test, hang.test, refuse.test and drop.test, with any user and password');
   console.log('\nAdd ?seed=none to the preview’s address for a fresh install.\n');
 }

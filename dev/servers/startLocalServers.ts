@@ -1,6 +1,7 @@
 import { spawnSync } from 'node:child_process';
 
 import type { DevConfiguration } from '../DevConfiguration';
+import { startPreviewGateway } from './gateway/startPreviewGateway';
 import { generateSshCredentials, type SshCredentials } from './loadSshCredentials';
 import { startLocalSshServer } from './startLocalSshServer';
 import { startTcpProxy } from './startTcpProxy';
@@ -16,14 +17,15 @@ export async function startLocalServers(
 ): Promise<LocalServers> {
   const hasPowerShell = spawnSync('pwsh', ['-Version']).status === 0;
   const tcpProxy = await startTcpProxy();
-  const sshServer = hasPowerShell
-    ? await startLocalSshServer(options.credentials ?? generateSshCredentials(), options.sshPort)
-    : undefined;
+  const credentials = options.credentials ?? generateSshCredentials();
+  const sshServer = hasPowerShell ? await startLocalSshServer(credentials, options.sshPort) : undefined;
+  const mockGateway = hasPowerShell ? await startPreviewGateway(credentials.password) : undefined;
   return {
-    configuration: { tcpProxyUrl: tcpProxy.url, localSsh: sshServer?.login },
+    configuration: { tcpProxyUrl: tcpProxy.url, localSsh: sshServer?.login, mockGateway: mockGateway?.login },
     stop: () => {
       tcpProxy.stop();
       sshServer?.stop();
+      mockGateway?.stop();
     },
   };
 }

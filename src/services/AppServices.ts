@@ -1,6 +1,9 @@
+import type { ComponentType } from 'react';
+
 import type { AppConfiguration } from './AppConfiguration';
 import type { CloudProvider } from './cloud/CloudProvider';
 import type { FileService } from './FileService';
+import type { GatewayPageRegistry, GatewayWebViewProps } from './remote/gateway/GatewayPageRegistry';
 import type { RemoteSession } from './remote/RemoteSession';
 import type { KeyValueStore } from './storage/KeyValueStore';
 import type { SecretStore } from './storage/SecretStore';
@@ -31,6 +34,7 @@ export interface AppServices {
   fetch: typeof fetch;
   cloudProviders: CloudProvider[];
   createSession: (server: Server) => RemoteSession;
+  gateway: { pages: GatewayPageRegistry; WebView: ComponentType<GatewayWebViewProps> };
   copyText: (text: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
   playHaptic: (kind: HapticKind) => void;

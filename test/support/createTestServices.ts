@@ -1,5 +1,6 @@
 import type { AppServices, NetworkStatus } from '@/services/AppServices';
 import type { OutgoingFile, ReadableFile } from '@/services/FileService';
+import { GatewayPageRegistry } from '@/services/remote/gateway/GatewayPageRegistry';
 import { FakeRemoteSession } from '@dev/FakeRemoteSession';
 import { FakeCloudProvider } from '@dev/cloud/FakeCloudProvider';
 
@@ -60,6 +61,7 @@ export function createTestServices() {
     createSession: jest.fn<ReturnType<AppServices['createSession']>, Parameters<AppServices['createSession']>>(
       () => new FakeRemoteSession(),
     ),
+    gateway: { pages: new GatewayPageRegistry({ hasPrivateCookieStores: true }), WebView: () => null },
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
     playHaptic: jest.fn(),

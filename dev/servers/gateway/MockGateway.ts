@@ -11,6 +11,7 @@ const MAX_SESSIONS_PER_USER = 3;
 const AUTHENTICATION_COOKIE = '.ASPXAUTH';
 
 export interface MockGatewayOptions {
+  password?: string;
   applicationPath?: string;
   culture?: string;
   /** Where the application path redirects, instead of to the sign-in page. */
@@ -38,8 +39,7 @@ function redirect(response: ServerResponse, location: string, cookies: string[] 
  */
 export class MockGateway {
   readonly username = 'CORP\\ops';
-  /** Generated, because it opens the developer's shell. The punctuation exercises form encoding. */
-  readonly password = `${randomBytes(9).toString('base64url')}+&ä`;
+  readonly password: string;
   readonly signInForms: URLSearchParams[] = [];
   readonly sessions = new Map<string, MockSession>();
   readonly applicationPath: string;
@@ -51,13 +51,15 @@ export class MockGateway {
     private readonly pool: RunspacePool,
     private readonly options: MockGatewayOptions = {},
   ) {
+    // Generated, because it opens the developer's shell. The punctuation exercises form encoding.
+    this.password = options.password ?? `${randomBytes(12).toString('base64url')}+&ä`;
     this.applicationPath = options.applicationPath ?? '/pswa';
     this.pageDirectory = `${this.applicationPath}/${options.culture ?? 'en-US'}`;
   }
 
   async handleRequest(request: IncomingMessage, response: ServerResponse): Promise<void> {
     const { pathname } = new URL(request.url ?? '/', 'https://localhost');
-    const session = this.sessions.get(readCookie(request, AUTHENTICATION_COOKIE) ?? '');
+    const session = this.findSession(request);
     const { applicationPath, pageDirectory, options } = this;
     const returnQuery = `?ReturnUrl=${encodeURIComponent(`${applicationPath}/`)}`;
     const body = await readText(request);
@@ -100,6 +102,14 @@ export class MockGateway {
         response.writeHead(404);
     }
     response.end();
+  }
+
+  findSession(request: IncomingMessage): MockSession | undefined {
+    return this.sessions.get(readCookie(request, AUTHENTICATION_COOKIE) ?? '');
+  }
+
+  endSession(session: MockSession): void {
+    if (this.sessions.delete(session.id)) session.close();
   }
 
   /** What the idle timeout does. */
@@ -147,10 +157,6 @@ export class MockGateway {
     const session = new MockSession(this.pool, variant, languageMode);
     this.sessions.set(session.id, session);
     redirect(response, `${this.applicationPath}/`, [`${AUTHENTICATION_COOKIE}=${session.id}`]);
-  }
-
-  private endSession(session: MockSession): void {
-    if (this.sessions.delete(session.id)) session.close();
   }
 
   private sendPage(response: ServerResponse, html: string, statusCode = 200): void {

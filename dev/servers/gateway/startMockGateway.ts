@@ -1,7 +1,6 @@
-import { once } from 'node:events';
 import { createServer } from 'node:https';
-import type { AddressInfo } from 'node:net';
 
+import { listenOnLoopback } from '../listenOnLoopback';
 import { MockGateway, type MockGatewayOptions } from './MockGateway';
 import type { RunspacePool } from './RunspacePool';
 
@@ -17,10 +16,9 @@ export async function startMockGateway(pool: RunspacePool, options?: MockGateway
   const server = createServer(pool.tlsIdentity, (request, response) => {
     gateway.handleRequest(request, response).catch(() => response.destroy());
   });
-  await once(server.listen(0, '127.0.0.1'), 'listening');
   return {
     gateway,
-    port: (server.address() as AddressInfo).port,
+    port: await listenOnLoopback(server),
     stop: () => {
       server.close().closeAllConnections();
       gateway.endAllSessions();

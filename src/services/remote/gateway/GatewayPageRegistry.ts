@@ -9,10 +9,20 @@ export interface GatewayWebViewProps extends Pick<GatewayPageRequest, 'url' | 'l
   onScriptRunnerChange: (runScript: ((source: string) => void) | null) => void;
 }
 
+/** In points from the top left corner of the app. */
+interface PageFrame {
+  left: number;
+  top: number;
+  width: number;
+  height: number;
+}
+
 export interface OpenGatewayPage {
   id: number;
   serverId: string;
   presentation: PagePresentation;
+  /** `null` unless a screen is showing the page. */
+  frame: PageFrame | null;
   webViewProps: GatewayWebViewProps;
 }
 
@@ -31,21 +41,17 @@ export class GatewayPageRegistry implements GatewayBrowser {
     const id = ++this.lastPageId;
     let runScript: ((source: string) => void) | null = null;
     const webViewProps: GatewayWebViewProps = { url, listener, onScriptRunnerChange: (runner) => (runScript = runner) };
-    this.updatePages((pages) => [...pages, { id, serverId, presentation: 'hidden', webViewProps }]);
+    this.updatePages((pages) => [...pages, { id, serverId, presentation: 'hidden', frame: null, webViewProps }]);
 
     return {
       injectScript: (source) => runScript?.(source),
-      setPresentation: (presentation) => this.setPresentation(id, presentation),
+      setPresentation: (presentation) => this.updatePage(id, { presentation }),
       close: () => this.updatePages((pages) => pages.filter((page) => page.id !== id)),
     };
   }
 
-  setPresentation(pageId: number, presentation: PagePresentation): void {
-    this.updatePages((pages) =>
-      pages.map((page) =>
-        page.id === pageId && page.presentation !== presentation ? { ...page, presentation } : page,
-      ),
-    );
+  updatePage(pageId: number, change: Partial<Pick<OpenGatewayPage, 'presentation' | 'frame'>>): void {
+    this.updatePages((pages) => pages.map((page) => (page.id === pageId ? { ...page, ...change } : page)));
   }
 
   private updatePages(update: (pages: OpenGatewayPage[]) => OpenGatewayPage[]): void {
