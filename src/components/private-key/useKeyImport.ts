@@ -10,7 +10,7 @@ import { getUserMessage, UserFacingError } from '@/utils/UserFacingError';
 export type KeyOrigin = 'imported' | 'generated';
 
 interface KeyImport {
-  step: { name: 'choose' } | { name: 'paste' } | { name: 'passphrase'; keyFileText: string };
+  step: { name: 'choose' | 'paste' } | { name: 'passphrase'; keyFileText: string };
   isBusy: boolean;
   errorMessage: string | undefined;
   showStep: (name: 'choose' | 'paste') => void;
