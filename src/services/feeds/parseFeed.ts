@@ -8,10 +8,11 @@ import {
   MAX_XML_DEPTH,
 } from '@/constants/limits';
 import { decodeText } from '@/utils/decodeText';
+import { truncateText } from '@/utils/truncateText';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import type { Feed, FeedItem, FeedSource } from './feedSchema';
-import { convertHtmlToText, decodeXmlText, truncateText } from './feedText';
+import { convertHtmlToText, decodeXmlText } from './feedText';
 import { parseFeedDate } from './parseFeedDate';
 
 const TEXT_ELEMENTS = ['title', 'link', 'guid', 'id', 'description', 'content:encoded', 'summary', 'content'];
