@@ -7,6 +7,8 @@ export type ReferenceStackParams = {
 
 export type MoreStackParams = {
   MoreHome: undefined;
+  CloudAccounts: undefined;
+  News: undefined;
 };
 
 export type TabParams = {

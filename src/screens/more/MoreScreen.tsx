@@ -1,8 +1,21 @@
 import type { ReactElement } from 'react';
 
+import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
+
+import { CloudAccountsCard } from './cloud/CloudAccountsCard';
+import { NewsCard } from './news/NewsCard';
 
 export function MoreScreen(): ReactElement {
-  return <Screen header={<ScreenHeader title="More" />}>{null}</Screen>;
+  return (
+    <Screen header={<ScreenHeader title="More" />}>
+      <ScrollContent>
+        <ListSectionTitle title="Online" />
+        <CloudAccountsCard />
+        <NewsCard />
+      </ScrollContent>
+    </Screen>
+  );
 }

@@ -11,6 +11,8 @@ import type { Script } from '@/services/storage/scriptSchema';
 import { formatByteCount } from '@/utils/formatByteCount';
 import { formatRecentTime } from '@/utils/formatRecentTime';
 
+import { CloudLinkChips } from './cloud/CloudLinkChips';
+
 interface ScriptCardProps {
   script: Script;
   onOpen: (script: Script) => void;
@@ -41,6 +43,7 @@ export const ScriptCard = memo(function ScriptCard(props: ScriptCardProps): Reac
           </AppText>
         )}
         <View style={styles.details}>
+          <CloudLinkChips script={script} />
           <AppText variant="secondary" color="textMuted">
             {formatRecentTime(script.updatedAt)} · {formatByteCount(script.byteCount)}
           </AppText>

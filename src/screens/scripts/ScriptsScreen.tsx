@@ -14,6 +14,7 @@ import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Script } from '@/services/storage/scriptSchema';
 
+import { CloudSegment } from './cloud/CloudSegment';
 import { LocalScriptList } from './LocalScriptList';
 import { NewScriptSheet } from './NewScriptSheet';
 import { useScriptImport } from './useScriptImport';
@@ -69,6 +70,7 @@ export function ScriptsScreen(): ReactElement {
           onImport={importFiles}
         />
       )}
+      {segment === 'cloud' && <CloudSegment onOpenScript={openScript} />}
       <NewScriptSheet
         isVisible={isCreating}
         onClose={() => setIsCreating(false)}

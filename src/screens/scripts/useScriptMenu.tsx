@@ -6,6 +6,7 @@ import { useServices, useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { Script } from '@/services/storage/scriptSchema';
 
+import { useCloudSync } from './cloud/useCloudSync';
 import { RenameScriptSheet } from './RenameScriptSheet';
 
 interface ScriptMenuOptions {
@@ -22,12 +23,18 @@ interface ScriptMenu {
 export function useScriptMenu({ saveChanges }: ScriptMenuOptions = {}): ScriptMenu {
   const { files } = useServices();
   const { scripts, toast } = useStores();
+  const cloudSync = useCloudSync();
   const renameSheet = useSheetTarget<Script>();
   const deleteSheet = useSheetTarget<Script>();
   const { showToast, showError } = toast.getState();
 
   function runAction(action: Promise<unknown>, failureMessage: string): void {
     action.catch((error: unknown) => showError(error, failureMessage));
+  }
+
+  async function uploadScript(script: Script): Promise<void> {
+    if (saveChanges && !(await saveChanges())) return;
+    cloudSync.uploadScript(script);
   }
 
   async function shareScript({ id }: Script): Promise<void> {
@@ -47,6 +54,12 @@ export function useScriptMenu({ saveChanges }: ScriptMenuOptions = {}): ScriptMe
   }
 
   const createItems = (script: Script): MenuItem[] => [
+    {
+      ...cloudSync.describeUpload(script),
+      label: 'Upload to cloud',
+      icon: 'cloud-upload-outline',
+      onPress: () => runAction(uploadScript(script), 'Could not upload the script.'),
+    },
     { label: 'Rename', icon: 'rename-outline', onPress: () => renameSheet.open(script) },
     {
       label: script.isPinned ? 'Unpin' : 'Pin',
@@ -69,6 +82,7 @@ export function useScriptMenu({ saveChanges }: ScriptMenuOptions = {}): ScriptMe
   const scriptToDelete = deleteSheet.target;
   const sheets = (
     <>
+      {cloudSync.sheets}
       {renameSheet.target && (
         <RenameScriptSheet isVisible={renameSheet.isVisible} script={renameSheet.target} onClose={renameSheet.close} />
       )}

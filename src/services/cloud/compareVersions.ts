@@ -23,7 +23,15 @@ export interface VersionComparison {
 /** Returns `null` when the texts differ too much to compare within DIFF_TIMEOUT_MS. */
 export function compareVersions(localText: string, remoteText: string): VersionComparison | null {
   const options = { context: CONTEXT_LINE_COUNT, timeout: DIFF_TIMEOUT_MS };
-  const patch = structuredPatch('', '', normalizeLineEndings(remoteText), normalizeLineEndings(localText), '', '', options);
+  const patch = structuredPatch(
+    '',
+    '',
+    normalizeLineEndings(remoteText),
+    normalizeLineEndings(localText),
+    '',
+    '',
+    options,
+  );
   if (!patch) return null;
 
   const lines = patch.hunks.flatMap((hunk): DiffLine[] => [

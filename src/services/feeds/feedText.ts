@@ -20,4 +20,3 @@ export function convertHtmlToText(html: string): string {
     .filter((line) => line !== '')
     .join('\n');
 }
-

@@ -71,7 +71,9 @@ export function FeedList({ source }: { source: FeedSource }): ReactElement {
       ListHeaderComponent={
         <View style={styles.header}>
           {renderBanner()}
-          {feed && feed.items.length > 0 && <ListSectionTitle title={feed.title || 'Posts'} count={feed.items.length} />}
+          {feed && feed.items.length > 0 && (
+            <ListSectionTitle title={feed.title || 'Posts'} count={feed.items.length} />
+          )}
         </View>
       }
       ListEmptyComponent={renderEmptyState()}

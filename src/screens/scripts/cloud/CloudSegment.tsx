@@ -84,7 +84,8 @@ export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) 
 function renderFileChip({ file, linkedScript }: ListedFile): ReactElement | null {
   if (file.byteCount > MAX_SCRIPT_FILE_BYTES) return <TagChip label="Too large" color="textSecondary" />;
   if (!linkedScript) return null;
-  if (linkedScript.cloudLink?.remoteRevision !== file.revision) return <TagChip label="Changed in cloud" color="warning" />;
+  if (linkedScript.cloudLink?.remoteRevision !== file.revision)
+    return <TagChip label="Changed in cloud" color="warning" />;
   if (hasChangesNotUploaded(linkedScript)) return <TagChip label="Not uploaded" color="warning" />;
   return <TagChip label="On this phone" color="success" />;
 }

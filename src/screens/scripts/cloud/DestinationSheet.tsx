@@ -29,7 +29,12 @@ interface DestinationSheetProps {
   onChoose: (account: CloudAccount, path: string) => void;
 }
 
-export function DestinationSheet({ isVisible, initialFileName, onClose, onChoose }: DestinationSheetProps): ReactElement {
+export function DestinationSheet({
+  isVisible,
+  initialFileName,
+  onClose,
+  onChoose,
+}: DestinationSheetProps): ReactElement {
   const { closeWithAction, onHidden } = useActionAfterClose(onClose);
   const isOnline = useIsOnline();
   const location = useCloudLocation();
@@ -77,7 +82,14 @@ export function DestinationSheet({ isVisible, initialFileName, onClose, onChoose
   );
 
   return (
-    <Sheet isVisible={isVisible} title="Upload to cloud" isFullHeight onClose={onClose} onHidden={onHidden} footer={footer}>
+    <Sheet
+      isVisible={isVisible}
+      title="Upload to cloud"
+      isFullHeight
+      onClose={onClose}
+      onHidden={onHidden}
+      footer={footer}
+    >
       <View style={styles.browser}>
         <CloudBrowser location={location} renderFile={(file) => <CloudFileCard file={file} />} />
       </View>

@@ -78,7 +78,9 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
     if (searchTerm !== '') return <EmptyState icon="magnify" title="No names match" />;
     if (status === 'loading') return <LoadingPlaceholder />;
     if (status !== 'ready') return null;
-    return <EmptyState icon="folder-open-outline" title="No scripts here" message="Scripts end in .ps1, .psm1 or .psd1." />;
+    return (
+      <EmptyState icon="folder-open-outline" title="No scripts here" message="Scripts end in .ps1, .psm1 or .psd1." />
+    );
   }
 
   return (

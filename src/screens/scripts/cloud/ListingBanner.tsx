@@ -44,7 +44,9 @@ export function ListingBanner({ account, listing }: ListingBannerProps): ReactEl
     if (state.status === 'failed') {
       return <StatusBanner tone="error" title="Could not load this folder" message={state.message} actions={actions} />;
     }
-    return state.status === 'cancelled' ? <StatusBanner tone="info" title="Loading cancelled" actions={actions} /> : null;
+    return state.status === 'cancelled' ? (
+      <StatusBanner tone="info" title="Loading cancelled" actions={actions} />
+    ) : null;
   }
 
   const banner = renderBanner();

@@ -34,7 +34,13 @@ export function LocationBar({ account, directory, onOpenParent, onRefresh }: Loc
           {account.displayLabel}
         </AppText>
       </View>
-      <IconButton variant="plain" icon="refresh" label="Refresh" isDisabled={!onRefresh} onPress={() => onRefresh?.()} />
+      <IconButton
+        variant="plain"
+        icon="refresh"
+        label="Refresh"
+        isDisabled={!onRefresh}
+        onPress={() => onRefresh?.()}
+      />
     </View>
   );
 }

@@ -69,13 +69,16 @@ function compareConflict({ job, conflict }: ScriptConflict): { comparison?: Vers
       decodeScriptFile(remoteVersion.bytes, encodingName).body,
     );
     if (!comparison) return { note: 'The versions differ too much to show line by line.' };
-    if (comparison.lines.length === 0) return { note: 'The text is the same. Only line endings or the encoding differ.' };
+    if (comparison.lines.length === 0)
+      return { note: 'The text is the same. Only line endings or the encoding differ.' };
     if (comparison.omittedLineCount === 0) return { comparison };
     return { comparison, note: `${formatCount(comparison.omittedLineCount, 'more line')} not shown.` };
   } catch (error) {
     if (!(error instanceof UserFacingError)) throw error;
     const isEncodingError = error instanceof TextEncodingError;
-    return { note: isEncodingError ? 'The cloud file is in another encoding, so it cannot be compared.' : tooLargeNote };
+    return {
+      note: isEncodingError ? 'The cloud file is in another encoding, so it cannot be compared.' : tooLargeNote,
+    };
   }
 }
 

@@ -45,7 +45,8 @@ export function useCloudFileActions(onOpenScript: (script: Script) => void): Clo
       direction: 'download',
       account,
       fileName: file.name,
-      run: (options) => cloudAccounts.getState().runWithAccount(account.id, (store) => store.download(file.path, options)),
+      run: (options) =>
+        cloudAccounts.getState().runWithAccount(account.id, (store) => store.download(file.path, options)),
       async onSuccess(download) {
         const content = await decoder.decodeScript(file.name, download.bytes);
         if (content) await onDownloaded(content, download.file);
@@ -85,7 +86,11 @@ export function useCloudFileActions(onOpenScript: (script: Script) => void): Clo
         onPress: () => sync.compareScript(script),
       });
     } else if (hasChangesNotUploaded(script)) {
-      items.push({ label: 'Upload my changes', icon: 'cloud-upload-outline', onPress: () => sync.uploadScript(script) });
+      items.push({
+        label: 'Upload my changes',
+        icon: 'cloud-upload-outline',
+        onPress: () => sync.uploadScript(script),
+      });
     }
     return [
       ...items,

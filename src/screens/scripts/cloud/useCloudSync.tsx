@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 
+import type { MenuItem } from '@/components/ui/MenuSheet';
 import { useStores } from '@/contexts/AppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { CloudAccount } from '@/services/cloud/CloudAccountRepository';
 import { getBaseName } from '@/services/cloud/cloudPaths';
@@ -14,6 +16,7 @@ import {
   type SyncResult,
   type UploadRequest,
 } from '@/services/cloud/syncRules';
+import { describeFailure } from '@/services/remote/describeFailure';
 import type { Script } from '@/services/storage/scriptSchema';
 import { createSyncJob, findLinkedAccount, runSyncJob, type ScriptConflict, type SyncJob } from '@/stores/scriptSync';
 
@@ -29,12 +32,15 @@ interface CloudSync {
   uploadScript: (script: Script) => void;
   /** Shows how a linked script differs from its cloud file, and offers the choices of a conflict. */
   compareScript: (script: Script) => void;
+  /** The state of the Upload to cloud menu item. */
+  describeUpload: (script: Script) => Pick<MenuItem, 'description' | 'isDisabled'>;
   sheets: ReactElement;
 }
 
 export function useCloudSync(): CloudSync {
   const stores = useStores();
   const { showToast, showError } = stores.toast.getState();
+  const isOnline = useIsOnline();
   const task = useCloudTask();
   const decoder = useScriptDecoder();
   const destinationSheet = useSheetTarget<Script>();
@@ -101,6 +107,14 @@ export function useCloudSync(): CloudSync {
     }
   }
 
+  function describeUpload(script: Script): Pick<MenuItem, 'description' | 'isDisabled'> {
+    if (!isOnline) return { description: describeFailure({ kind: 'offline' }).title, isDisabled: true };
+    const account = findLinkedAccount(stores.cloudAccounts.getState().accounts, script);
+    return account
+      ? { description: `${CLOUD_PROVIDER_NAMES[account.provider]} · ${script.cloudLink?.remotePath}` }
+      : {};
+  }
+
   const { target: unlinkedScript } = destinationSheet;
   const { target: scriptConflict } = conflictSheet;
   const sheets = (
@@ -111,7 +125,9 @@ export function useCloudSync(): CloudSync {
           isVisible={destinationSheet.isVisible}
           initialFileName={unlinkedScript.name}
           onClose={destinationSheet.close}
-          onChoose={(account, path) => syncWithTarget('upload', unlinkedScript, account, { path, expectedRevision: null })}
+          onChoose={(account, path) =>
+            syncWithTarget('upload', unlinkedScript, account, { path, expectedRevision: null })
+          }
         />
       )}
       {task.sheet}
@@ -130,6 +146,7 @@ export function useCloudSync(): CloudSync {
   return {
     uploadScript: (script) => syncScript('upload', script),
     compareScript: (script) => syncScript('download', script),
+    describeUpload,
     sheets,
   };
 }

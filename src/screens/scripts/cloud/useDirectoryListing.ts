@@ -17,7 +17,11 @@ export interface DirectoryListing {
 }
 
 /** Lists again when `isEnabled` becomes true or `reloadKey` changes. The caller remounts for another directory. */
-export function useDirectoryListing(accountId: string, directory: string, { isEnabled, reloadKey }: { isEnabled: boolean; reloadKey: string | undefined }): DirectoryListing {
+export function useDirectoryListing(
+  accountId: string,
+  directory: string,
+  { isEnabled, reloadKey }: { isEnabled: boolean; reloadKey: string | undefined },
+): DirectoryListing {
   const { cloudAccounts } = useStores();
   const [reloadCount, setReloadCount] = useState(0);
   const [content, setContent] = useState({ entries: [] as CloudEntry[], isComplete: false });
@@ -34,7 +38,9 @@ export function useDirectoryListing(accountId: string, directory: string, { isEn
 
     cloudAccounts
       .getState()
-      .runWithAccount(accountId, (store) => listDirectory(store, directory, { signal: controller.signal, onPartialResult }))
+      .runWithAccount(accountId, (store) =>
+        listDirectory(store, directory, { signal: controller.signal, onPartialResult }),
+      )
       .then(
         (entries) => {
           setContent({ entries, isComplete: true });
