@@ -122,7 +122,7 @@ export class FakeRemoteSession extends EventEmitter<RemoteSessionEvents> impleme
 
   private createHost(): FakeHost {
     return {
-      emit: (name, ...values) => (this as EventEmitter).emit(name, ...values),
+      emit: (name, ...values) => void (this as EventEmitter).emit(name, ...values),
       sleep: (durationMs) => this.sleep(durationMs),
       askFields: (caption, message, fields) =>
         this.ask<string[]>((respond) => ({ kind: 'fields', caption, message, fields, respond })),
