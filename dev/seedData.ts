@@ -9,6 +9,11 @@ import type { DevConfiguration } from './DevConfiguration';
 import { seedScripts } from './seedScripts';
 
 const FAKE_PASSWORD = 'demo';
+const OUTDATED_HOST_KEY = {
+  keyType: 'ssh-ed25519',
+  fingerprint: 'SHA256:q3Hn8VbTf0LwYk5mRc2ZxJd7Ae9PsUo4Gi1NtBv6KyE',
+  trustedAt: '2026-09-14T08:30:00.000Z',
+};
 
 type SeedServer = Pick<Server, 'name' | 'host' | 'username'> & Partial<Server>;
 
@@ -39,6 +44,9 @@ async function seedServers(stores: AppStores, devConfiguration?: DevConfiguratio
   await addServer({ name: 'Refuses sign-in', group: 'Simulated', host: 'refuse.test', username: 'ops' }, FAKE_PASSWORD);
   await addServer({ name: 'Silent server', group: 'Simulated', host: 'hang.test', username: 'ops' }, FAKE_PASSWORD);
   await addServer({ name: 'Unstable link', group: 'Simulated', host: 'drop.test', username: 'ops' }, FAKE_PASSWORD);
+  const hostKeyServer = { group: 'Simulated', host: 'hostkey.test', username: 'admin' };
+  await addServer({ name: 'Hyper-V lab', ...hostKeyServer }, FAKE_PASSWORD);
+  await addServer({ name: 'Reinstalled server', ...hostKeyServer, trustedHostKey: OUTDATED_HOST_KEY }, FAKE_PASSWORD);
 }
 
 /** Fills empty storage, so that a newcomer can run a command at once. */

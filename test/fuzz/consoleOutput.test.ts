@@ -19,11 +19,13 @@ it(
       fc.property(chunks, (texts) => {
         const buffer = new OutputBuffer();
         for (const text of texts) buffer.appendText('stdout', text);
-        return buffer.createSnapshot().lines.every(
-          (line) =>
-            line.text.length <= MAX_OUTPUT_ROW_LENGTH &&
-            createLineSpans(line, '').every(({ text }) => !/\p{Cc}/u.test(text)),
-        );
+        return buffer
+          .createSnapshot()
+          .lines.every(
+            (line) =>
+              line.text.length <= MAX_OUTPUT_ROW_LENGTH &&
+              createLineSpans(line, '').every(({ text }) => !/\p{Cc}/u.test(text)),
+          );
       }),
       FUZZ_PARAMETERS,
     );

@@ -37,7 +37,10 @@ test('console history', async ({ app, page }) => {
   }
   await app.pressButton('History');
   await captureScreen(page, 'console-history');
-  await page.getByRole('dialog').getByRole('button', { name: /^Set-LocalUser/ }).click();
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Set-LocalUser/ })
+    .click();
   await expect(page.getByText('Enter the hidden value')).toBeVisible();
   await captureScreen(page, 'console-history-masked');
 });

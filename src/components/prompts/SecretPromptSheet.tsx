@@ -2,6 +2,7 @@ import { useState, type ReactElement } from 'react';
 
 import type { SecretPrompt } from '@/stores/promptsStore';
 
+import { PrivateKeyField } from '../private-key/PrivateKeyField';
 import { AppText } from '../ui/AppText';
 import { Button } from '../ui/Button';
 import { ButtonRow } from '../ui/ButtonRow';
@@ -40,17 +41,20 @@ export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactE
         {wasRefused && `The last ${secretName} was refused. `}
         Enter the {secretName} for {server.username} on {server.host}.
       </AppText>
-      <TextField
-        label={isKey ? 'Private key' : 'Password'}
-        isSecret={!isKey}
-        multiline={isKey}
-        autoFocus
-        autoComplete="current-password"
-        enterKeyHint="go"
-        value={secret}
-        onChangeText={setSecret}
-        onSubmitEditing={submitSecret}
-      />
+      {isKey ? (
+        <PrivateKeyField value={secret || null} onChange={(key) => setSecret(key ?? '')} />
+      ) : (
+        <TextField
+          label="Password"
+          isSecret
+          autoFocus
+          autoComplete="current-password"
+          enterKeyHint="go"
+          value={secret}
+          onChangeText={setSecret}
+          onSubmitEditing={submitSecret}
+        />
+      )}
       <SwitchRow
         label={`Remember ${secretName}`}
         description="Kept in this phone’s secure storage"

@@ -140,7 +140,9 @@ describe('commands', () => {
   it('inserts a symbol at the cursor', async () => {
     await renderConsole();
     fireEvent.changeText(screen.getByLabelText('Command'), 'GetDate');
-    fireEvent(screen.getByLabelText('Command'), 'selectionChange', { nativeEvent: { selection: { start: 3, end: 3 } } });
+    fireEvent(screen.getByLabelText('Command'), 'selectionChange', {
+      nativeEvent: { selection: { start: 3, end: 3 } },
+    });
 
     await pressButton('-');
 

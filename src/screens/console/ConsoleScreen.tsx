@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { useScriptRunner } from '@/components/script-run/useScriptRunner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Screen } from '@/components/ui/Screen';
@@ -59,6 +60,7 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
   const { height } = useWindowDimensions();
   const search = useOutputSearch();
   const actions = useCommandActions(server.id);
+  const scriptRunner = useScriptRunner();
   const blockMenu = useSheetTarget<CommandBlock>();
   const [openSheet, setOpenSheet] = useState<'history' | 'disconnect' | null>(null);
 
@@ -78,8 +80,10 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
     <ConsoleToolbar
       serverId={server.id}
       state={session.state}
+      canRun={canRun}
       isCompact={isCompact}
       onOpenHistory={() => setOpenSheet('history')}
+      onChooseScript={() => scriptRunner.chooseScript(server.id)}
       onDisconnect={isRunning ? () => setOpenSheet('disconnect') : disconnect}
     />
   );
@@ -124,8 +128,11 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
         server={server}
         isCommandRunning={isRunning}
         onClose={closeSheet}
-        onSelect={actions.insertHistoryEntry}
+        onSelect={(entry) =>
+          entry.script ? scriptRunner.reopenRun(server.id, entry.script) : actions.insertHistoryEntry(entry)
+        }
       />
+      {scriptRunner.sheets}
       <ConfirmSheet
         isVisible={openSheet === 'disconnect'}
         title="Disconnect now?"
@@ -149,7 +156,9 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
           serverId={server.id}
           block={blockMenu.target}
           canRun={canRun}
-          onRunAgain={(block) => actions.runCommand(block.command)}
+          onRunAgain={({ script, command }) =>
+            script ? scriptRunner.reopenRun(server.id, script) : actions.runCommand(command)
+          }
           onClose={blockMenu.close}
         />
       )}

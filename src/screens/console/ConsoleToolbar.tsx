@@ -8,18 +8,21 @@ import { isSessionOpen } from '@/stores/sessions/sessionReducer';
 interface ConsoleToolbarProps {
   serverId: string;
   state: SessionState;
+  canRun: boolean;
   isCompact: boolean;
   onOpenHistory: () => void;
+  onChooseScript: () => void;
   onDisconnect: () => void;
 }
 
 export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
-  const { serverId, state, isCompact } = props;
+  const { serverId, state, canRun, isCompact } = props;
   const { sessions } = useStores();
   const isRunning = state === 'running';
 
   const items: ToolbarItem[] = [
     { label: 'History', icon: 'history', onPress: props.onOpenHistory },
+    { label: 'Script', icon: 'script-text-outline', isDisabled: !canRun, onPress: props.onChooseScript },
     {
       label: 'Stop',
       icon: 'stop-circle-outline',

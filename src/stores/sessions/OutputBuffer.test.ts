@@ -97,5 +97,7 @@ it('keeps only the running command after Clear-Host', () => {
 it('masks a secret in a transcript, also where the output repeats it', () => {
   const buffer = createBuffer(["   1 |  $password = 'hunter2'; throw\n"], "$password = 'hunter2'; throw");
 
-  expect(formatTranscript(buffer.createSnapshot())).toBe("PS> $password = ****; throw\n   1 |  $password = '****'; throw");
+  expect(formatTranscript(buffer.createSnapshot())).toBe(
+    "PS> $password = ****; throw\n   1 |  $password = '****'; throw",
+  );
 });

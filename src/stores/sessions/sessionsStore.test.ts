@@ -82,13 +82,16 @@ describe('connecting', () => {
     { secret: 'accepted', shouldRemember: true, expected: 'accepted' },
     { secret: 'accepted', shouldRemember: false, expected: null },
     { secret: REFUSED_PASSWORD, shouldRemember: true, expected: null },
-  ])('stores $expected for the password $secret with shouldRemember $shouldRemember', async ({ expected, ...answer }) => {
-    const { sessions, serverId, stores } = await createSessionFixture({}, null);
+  ])(
+    'stores $expected for the password $secret with shouldRemember $shouldRemember',
+    async ({ expected, ...answer }) => {
+      const { sessions, serverId, stores } = await createSessionFixture({}, null);
 
-    await Promise.all([sessions.connect(serverId), answerSecretPrompt(stores, answer)]);
+      await Promise.all([sessions.connect(serverId), answerSecretPrompt(stores, answer)]);
 
-    expect(await stores.servers.getState().readSecret(serverId)).toBe(expected);
-  });
+      expect(await stores.servers.getState().readSecret(serverId)).toBe(expected);
+    },
+  );
 
   it('sends a refused stored password only once', async () => {
     const { sessions, serverId, stores, services } = await createSessionFixture({}, REFUSED_PASSWORD);

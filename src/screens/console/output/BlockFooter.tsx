@@ -2,10 +2,13 @@ import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { useOpenScriptError } from '@/components/script-run/useOpenScriptError';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { IconButton } from '@/components/ui/IconButton';
-import { spacing } from '@/constants/theme';
+import { TagChip } from '@/components/ui/TagChip';
+import { Touchable } from '@/components/ui/Touchable';
+import { sizes, spacing } from '@/constants/theme';
 import type { CommandBlock } from '@/stores/sessions/SessionOutput';
 import { formatDuration } from '@/utils/formatDuration';
 
@@ -25,6 +28,9 @@ interface BlockFooterProps {
 /** The last row of a finished command. */
 export function BlockFooter(props: BlockFooterProps): ReactElement {
   const { block, isWide, isWrapped, onToggleWrap, onCopy, onOpenMenu } = props;
+  const { script } = block;
+  const errorPosition = block.result?.errorPosition;
+  const openScriptError = useOpenScriptError();
   const { label, icon, color } = getStatusAppearance(block.result);
   const timing = `${format(block.startedAt, 'H:mm')} · ${formatDuration(block.durationMs ?? 0)}`;
   const isIconSufficient = label === 'OK' || label === 'Error';
@@ -38,6 +44,11 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
         <AppText variant="caption" color="textMuted" style={styles.summary}>
           {isIconSufficient ? timing : `${label} · ${timing}`}
         </AppText>
+        {script?.id !== undefined && errorPosition && (
+          <Touchable onPress={() => openScriptError(script, errorPosition)} style={styles.chipButton}>
+            <TagChip label={`Open line ${errorPosition.line}`} />
+          </Touchable>
+        )}
         {isWide && (
           <IconButton
             variant="plain"
@@ -56,5 +67,6 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  chipButton: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   summary: { flex: 1, marginLeft: spacing.sm },
 });
