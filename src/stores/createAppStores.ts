@@ -2,6 +2,7 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/AppServices';
 import { CloudAccountRepository } from '@/services/cloud/CloudAccountRepository';
+import { CommandRepository } from '@/services/commands/CommandRepository';
 import { HistoryRepository } from '@/services/storage/HistoryRepository';
 import { migrateStorage } from '@/services/storage/migrateStorage';
 import { RecordStorage } from '@/services/storage/RecordStorage';
@@ -10,6 +11,7 @@ import { SecretRepository } from '@/services/storage/SecretRepository';
 import { ServerRepository } from '@/services/storage/ServerRepository';
 
 import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccountsStore';
+import { createCommandsStore, type CommandsStore } from './commandsStore';
 import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
@@ -34,6 +36,7 @@ export interface AppStores {
   sessions: SessionsStore;
   scripts: ScriptsStore;
   reference: ReferenceStore;
+  commands: CommandsStore;
   cloudAccounts: CloudAccountsStore;
   feeds: FeedsStore;
 }
@@ -62,6 +65,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     onStorageError: (error) => toast.getState().showError(error, 'Could not save. Your connection is not affected.'),
   });
   const reference = createReferenceStore(services, storage);
+  const commands = createCommandsStore({ repository: new CommandRepository(storage), servers, sessions, reference });
   const scripts = createScriptsStore(new ScriptRepository(storage));
   const cloudAccounts = createCloudAccountsStore(new CloudAccountRepository(storage, secrets), services.cloudProviders);
   const feeds = createFeedsStore(storage, services);
@@ -88,6 +92,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     sessions,
     scripts,
     reference,
+    commands,
     cloudAccounts,
     feeds,
   };

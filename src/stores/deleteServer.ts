@@ -4,5 +4,6 @@ import type { AppStores } from './createAppStores';
 export async function deleteServer(stores: AppStores, serverId: string): Promise<void> {
   await stores.sessions.getState().disconnect(serverId);
   await stores.history.getState().clearHistory(serverId);
+  await stores.commands.getState().deleteServerCommands(serverId);
   await stores.servers.getState().removeServer(serverId);
 }
