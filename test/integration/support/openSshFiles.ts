@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { chmodSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import { mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { findPowerShell } from './findExecutable';
@@ -16,8 +16,8 @@ export interface OpenSshOptions {
   powerShellVersion?: '7.5' | '7.6';
   /** The command of the `powershell` subsystem, or `null` for none. Defaults to `pwsh -sshs`. */
   subsystemCommand?: string | null;
-  /** The names under which PowerShell is on the account's PATH. Defaults to `pwsh`. */
-  powerShellNames?: string[];
+  /** Defaults to `true`. */
+  isPowerShellOnPath?: boolean;
   banner?: string;
   /** The account's .bashrc, which runs before every command and subsystem. */
   shellProfile?: string;
@@ -65,16 +65,13 @@ function writeAccountFiles(settings: OpenSshSettings): void {
 
 /** Writes sshd_config, and the files that replace /etc/passwd, /etc/shadow and /etc/pam.d in the namespace. */
 export function writeOpenSshFiles(settings: OpenSshSettings): void {
-  const { directory, banner, configLines = [], powerShellNames = ['pwsh'] } = settings;
+  const { directory, banner, configLines = [], isPowerShellOnPath = true } = settings;
   const powerShellPath = findPowerShell(settings.powerShellVersion ?? '7.6');
   const { subsystemCommand = `${powerShellPath} -sshs -NoLogo` } = settings;
 
   writeAccountFiles(settings);
-  // A script instead of a link, because conda's launcher finds PowerShell relative to its own path.
-  const launcherLines = ['#!/bin/sh', `PATH=$PATH:/usr/bin:/bin exec '${powerShellPath}' "$@"`];
-  for (const name of powerShellNames) chmodSync(writeLines(directory, `bin/${name}`, launcherLines), 0o700);
-  // Where pwsh is installed in /usr/bin, a test that expects it to be missing must not find it there.
-  const searchPath = powerShellNames.includes('pwsh') ? `${directory}/bin:/usr/bin:/bin` : `${directory}/bin`;
+  // pwsh may be installed in /usr/bin, so a PATH without it has no system directory either.
+  const searchPath = isPowerShellOnPath ? `${path.dirname(powerShellPath)}:/usr/bin:/bin` : directory;
 
   // sshd uses the first value of each keyword.
   writeLines(directory, 'sshd_config', [
