@@ -22,7 +22,7 @@ interface ConsoleHeaderProps {
   serverName: string;
   session: Session;
   onBack: () => void;
-  onFind: () => void;
+  onFind?: () => void;
 }
 
 export function ConsoleHeader({ serverName, session, onBack, onFind }: ConsoleHeaderProps): ReactElement {
@@ -33,7 +33,7 @@ export function ConsoleHeader({ serverName, session, onBack, onFind }: ConsoleHe
       title={serverName}
       preservesCase
       onBack={onBack}
-      trailing={<IconButton icon="magnify" label="Find in output" onPress={onFind} />}
+      trailing={onFind && <IconButton icon="magnify" label="Find in output" onPress={onFind} />}
       subtitle={
         <>
           <StateDot color={color} />

@@ -21,6 +21,9 @@ import { CommandInputBar } from './CommandInputBar';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConsoleHeader } from './ConsoleHeader';
 import { ConsoleToolbar } from './ConsoleToolbar';
+import { GatewayBar } from './gateway/GatewayBar';
+import { GatewayPagePanel } from './gateway/GatewayPagePanel';
+import { useGatewayPage } from './gateway/useGatewayPage';
 import { HistorySheet } from './history/HistorySheet';
 import { MaskedValuesSheet } from './history/MaskedValuesSheet';
 import { FindBar } from './output/FindBar';
@@ -61,12 +64,17 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
   const search = useOutputSearch();
   const actions = useCommandActions(server.id);
   const scriptRunner = useScriptRunner();
+  const { pageId, presentation } = useGatewayPage(server.id);
   const blockMenu = useSheetTarget<CommandBlock>();
   const [openSheet, setOpenSheet] = useState<'history' | 'disconnect' | null>(null);
 
   const isCompact = isKeyboardVisible || height < MIN_FULL_TOOLBAR_HEIGHT;
+  const isPageShown = pageId !== null && presentation !== 'hidden';
   const isRunning = session.state === 'running';
   const canRun = isOnline && session.state === 'connected';
+  const toggleSearch = search.isOpen
+    ? search.close
+    : () => search.open(selectOutput(sessions.getState(), server.id).lines);
   const closeSheet = (): void => setOpenSheet(null);
   const disconnect = (): void => void sessions.getState().disconnect(server.id);
 
@@ -81,7 +89,8 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
       serverId={server.id}
       state={session.state}
       canRun={canRun}
-      isCompact={isCompact}
+      hasStop={presentation !== 'console'}
+      isCompact={isCompact && !isPageShown}
       onOpenHistory={() => setOpenSheet('history')}
       onChooseScript={() => scriptRunner.chooseScript(server.id)}
       onDisconnect={isRunning ? () => setOpenSheet('disconnect') : disconnect}
@@ -96,32 +105,43 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
           serverName={server.name}
           session={session}
           onBack={() => navigation.goBack()}
-          onFind={search.isOpen ? search.close : () => search.open(selectOutput(sessions.getState(), server.id).lines)}
+          onFind={isPageShown ? undefined : toggleSearch}
         />
       }
       footer={
-        <>
-          {!isCompact && <View style={styles.toolbar}>{toolbar}</View>}
-          <CommandInputBar
-            serverId={server.id}
-            enteredComputer={session.enteredComputer}
-            canSend={canRun}
-            compactToolbar={isCompact && toolbar}
-            onSend={() => {
-              search.close();
-              actions.sendDraft();
-            }}
-          />
-        </>
+        isPageShown ? (
+          toolbar
+        ) : (
+          <>
+            {!isCompact && <View style={styles.toolbar}>{toolbar}</View>}
+            <CommandInputBar
+              serverId={server.id}
+              enteredComputer={session.enteredComputer}
+              canSend={canRun}
+              compactToolbar={isCompact && toolbar}
+              onSend={() => {
+                search.close();
+                actions.sendDraft();
+              }}
+            />
+          </>
+        )
       }
     >
-      {search.isOpen && <FindBar search={search} />}
-      <ConnectionBanner
-        server={server}
-        session={session}
-        onEditServer={(serverId) => navigation.navigate('ServerForm', { serverId })}
-      />
-      <OutputPane serverId={server.id} session={session} search={search} onOpenBlockMenu={blockMenu.open} />
+      {pageId !== null && !isPageShown && !isKeyboardVisible && <GatewayBar server={server} pageId={pageId} />}
+      {search.isOpen && !isPageShown && <FindBar search={search} />}
+      {presentation !== 'signIn' && (
+        <ConnectionBanner
+          server={server}
+          session={session}
+          onEditServer={(serverId) => navigation.navigate('ServerForm', { serverId })}
+        />
+      )}
+      {isPageShown ? (
+        <GatewayPagePanel serverId={server.id} pageId={pageId} presentation={presentation} isCompact={isCompact} />
+      ) : (
+        <OutputPane serverId={server.id} session={session} search={search} onOpenBlockMenu={blockMenu.open} />
+      )}
 
       <HistorySheet
         isVisible={openSheet === 'history'}

@@ -9,6 +9,8 @@ interface ConsoleToolbarProps {
   serverId: string;
   state: SessionState;
   canRun: boolean;
+  /** False when a gateway's own page, with its own Cancel, is the console. */
+  hasStop: boolean;
   isCompact: boolean;
   onOpenHistory: () => void;
   onChooseScript: () => void;
@@ -16,7 +18,7 @@ interface ConsoleToolbarProps {
 }
 
 export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
-  const { serverId, state, canRun, isCompact } = props;
+  const { serverId, state, canRun, hasStop, isCompact } = props;
   const { sessions } = useStores();
   const isRunning = state === 'running';
 
@@ -37,5 +39,5 @@ export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
       onPress: props.onDisconnect,
     },
   ];
-  return <Toolbar items={items} isCompact={isCompact} />;
+  return <Toolbar items={items.filter(({ label }) => hasStop || label !== 'Stop')} isCompact={isCompact} />;
 }

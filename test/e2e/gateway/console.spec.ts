@@ -142,6 +142,15 @@ test.describe('a script', () => {
     expect(await client.session.run('1')).toEqual({ status: 'ok' });
   });
 
+  test('has a script scope of its own', async ({ client }) => {
+    const body = '$count = 1; function Add-One { $script:count++ }; Add-One; $count';
+
+    await client.session.runScript({ name: 'Scope.ps1', body, parameters: {} });
+    await client.session.run('"[$count]"');
+
+    expect(client.output.stdout).toBe('2\n[]\n');
+  });
+
   test('receives each argument exactly', async ({ client }) => {
     const strings = ['O’Brien', 'a b', '$(1+1)', '-x', '007', '', 'a\nb'];
 

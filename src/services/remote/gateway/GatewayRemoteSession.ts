@@ -1,9 +1,6 @@
 import { EventEmitter } from 'eventemitter3';
 
-import { CONNECT_TIMEOUT_MS, MAX_SCRIPT_BYTES } from '@/constants/limits';
-import { tokenizeSource } from '@/powershell/tokenizeSource';
-import { formatByteCount } from '@/utils/formatByteCount';
-import { getUtf8ByteLength } from '@/utils/getUtf8ByteLength';
+import { CONNECT_TIMEOUT_MS } from '@/constants/limits';
 
 import type { Server } from '../../storage/serverSchema';
 import type {
@@ -15,8 +12,9 @@ import type {
   SessionState,
 } from '../RemoteSession';
 import { SessionError, type SessionFailure } from '../SessionFailure';
+import { checkScript, checkSourceSize } from './checkSource';
 import { isConsolePage } from './classifyGatewayReply';
-import { composeScriptCall, composeSingleLine, composeStandaloneScriptCall } from './composeInput';
+import { isPromptedArgument, composeScriptCall, composeSingleLine, composeStandaloneScriptCall } from './composeInput';
 import { DEFAULT_COMPUTER_NAME, getGatewayUrl } from './gatewayAddress';
 import { GatewayConsole } from './GatewayConsole';
 import type { GatewayBrowser } from './GatewayPage';
@@ -44,17 +42,7 @@ const SESSION_ENDED: SessionFailure = {
   detail: 'The gateway signed you out, which it also does after 20 idle minutes. Your output is kept.',
 };
 const UNCONFIRMED_MESSAGE = 'The gateway did not confirm this. Check its page before you run anything else.\n';
-const NO_FIELD_MESSAGE = 'Tap the command box on the gateway’s page, then try again.\n';
-const SCRIPT_PATH_MESSAGE =
-  'The script did not run: it uses $PSScriptRoot or $PSCommandPath, which are empty for a script sent from the phone.\n';
-
-function usesScriptPath(body: string): boolean {
-  const pattern = /PSScriptRoot|PSCommandPath/i;
-  return (
-    pattern.test(body) &&
-    tokenizeSource(body).some(({ kind, start, end }) => kind === 'variable' && pattern.test(body.slice(start, end)))
-  );
-}
+const NO_FIELD_MESSAGE = 'Tap the command box on the gateway’s page, then try again.';
 
 /** A session through Windows PowerShell Web Access, whose console protocol is not public: it drives the page. */
 export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> implements RemoteSession {
@@ -101,24 +89,22 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
 
   async run(command: string): Promise<CommandResult> {
     this.requireState('run', 'connected');
-    return this.refuseOversizedText(command) ?? this.runSource(command);
+    const refusal = checkSourceSize(command);
+    return refusal ? this.refuseRun(refusal) : this.runSource(command);
   }
 
   async runScript(script: ScriptRun): Promise<CommandResult> {
     this.requireState('runScript', 'connected');
-    const refusal = this.refuseOversizedText(script.body);
-    if (refusal) return refusal;
-    if (usesScriptPath(script.body)) return this.refuseRun(SCRIPT_PATH_MESSAGE);
+    const refusal = checkScript(script.body, { canCheckRequirements: this.console !== null });
+    if (refusal) return this.refuseRun(refusal);
     if (!this.console) return this.runSource(composeStandaloneScriptCall(script));
 
-    const hasSecret = Object.values(script.parameters).some(({ kind }) => kind === 'secureString');
-    if (hasSecret) this.driver?.setPresentation('revealed');
+    if (Object.values(script.parameters).some(isPromptedArgument)) this.driver?.setPresentation('revealed');
     return this.runSource(composeScriptCall(script));
   }
 
   interrupt(): void {
-    if (!this.console) this.driver?.callAgent('cancelCommand');
-    else if (this.state === 'running') this.console.interrupt();
+    if (this.state === 'running') this.console?.interrupt();
   }
 
   checkConnection(): void {
@@ -152,13 +138,8 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
     else driver.setPresentation('console');
   }
 
-  private refuseOversizedText(text: string): CommandResult | null {
-    if (getUtf8ByteLength(text) <= MAX_SCRIPT_BYTES) return null;
-    return this.refuseRun(`Nothing was sent: the limit is ${formatByteCount(MAX_SCRIPT_BYTES)}.\n`);
-  }
-
   private refuseRun(message: string): CommandResult {
-    this.emit('error', message);
+    this.emit('error', `${message}\n`);
     return { status: 'error' };
   }
 

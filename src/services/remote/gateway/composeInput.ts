@@ -21,6 +21,12 @@ function composeValue(name: string, argument: ScriptArgument): string {
   }
 }
 
+export function isPromptedArgument(argument: ScriptArgument): boolean {
+  return (
+    argument.kind === 'secureString' || (argument.kind === 'expression' && argument.value.startsWith('Read-Host '))
+  );
+}
+
 function composeArguments({ parameters }: ScriptRun): string {
   return Object.entries(parameters)
     .map(([name, argument]) => ` -${name}:${composeValue(name, argument)}`)
@@ -29,12 +35,12 @@ function composeArguments({ parameters }: ScriptRun): string {
 
 /** Source that checks the syntax and `#requires`, then runs the script in a scope of its own. */
 export function composeScriptCall(script: ScriptRun): string {
-  return `& (New-PoshdeckScript ${quoteString(script.body)})${composeArguments(script)}`;
+  return `. (New-PoshdeckScript ${quoteString(script.body)})${composeArguments(script)}`;
 }
 
 /** For a page without the server functions. The result is one line. */
 export function composeStandaloneScriptCall(script: ScriptRun): string {
-  return `& ([scriptblock]::Create(${quoteString(script.body)}))${composeArguments(script)}`;
+  return `. (New-Module {}) ([scriptblock]::Create(${quoteString(script.body)}))${composeArguments(script)}`;
 }
 
 export function composeSingleLine(source: string): string {

@@ -58,6 +58,6 @@ describe('probeGateway', () => {
     const fetchResource: typeof fetch = (_url, options) =>
       new Promise((_resolve, reject) => options?.signal?.addEventListener('abort', () => reject(new Error('aborted'))));
 
-    await expect(probeGateway(fetchResource, ADDRESS, 1)).rejects.toThrow('timeout');
+    await expect(probeGateway(fetchResource, ADDRESS, { timeoutMs: 1 })).rejects.toThrow('timeout');
   });
 });

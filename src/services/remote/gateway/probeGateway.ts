@@ -47,10 +47,11 @@ async function fetchLandingPage(fetchResource: typeof fetch, startUrl: string, s
 export async function probeGateway(
   fetchResource: typeof fetch,
   address: GatewayAddress,
-  timeoutMs = CONNECT_TIMEOUT_MS,
+  { signal, timeoutMs = CONNECT_TIMEOUT_MS }: { signal?: AbortSignal; timeoutMs?: number } = {},
 ): Promise<void> {
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), timeoutMs);
+  signal?.addEventListener('abort', () => controller.abort());
   try {
     const response = await fetchLandingPage(fetchResource, getGatewayUrl(address), controller.signal);
     if (response.status >= 500) throw new SessionError(GATEWAY_FAULT);
@@ -61,7 +62,8 @@ export async function probeGateway(
     }
   } catch (error) {
     if (error instanceof SessionError) throw error;
-    if (controller.signal.aborted) throw new SessionError({ kind: 'timeout' }, { cause: error });
+    if (controller.signal.aborted)
+      throw new SessionError({ kind: signal?.aborted ? 'cancelled' : 'timeout' }, { cause: error });
     const reason = String(error).replaceAll(address.host, '');
     const kind = CERTIFICATE_ERROR_PATTERN.test(reason) ? 'untrustedCertificate' : 'unreachable';
     throw new SessionError({ kind }, { cause: error });

@@ -6,6 +6,7 @@
  *   one variable $Poshdeck.
  * - The command runs in a nested pipeline. There, `exit` sets $LASTEXITCODE instead of signing out, and an error that
  *   ends one statement does not end the script, as it would directly inside `try`.
+ * - A script is dot-sourced into an empty module, which gives it a `script:` scope of its own, as a file would have.
  * - Formatting has a pipeline of its own, which is flushed even after `exit` or `throw`.
  * - Windows PowerShell reports a native program's stderr as error records. They are shown but do not fail the command.
  */
@@ -80,7 +81,7 @@ function global:New-PoshdeckScript($Body) {
   foreach ($module in $required.RequiredModules) {
     Import-Module -FullyQualifiedName $module -Global -ErrorAction Stop;
   };
-  $block;
+  (New-Module {}).NewBoundScriptBlock($block);
 };
 
 function global:Start-PoshdeckCommand($Id, $Source) {
