@@ -1,0 +1,69 @@
+import { measureScript } from '@/services/scripts/scriptFile';
+import type { TransferContent } from '@/services/transfer/transferFile';
+import { getUserMessage, UserFacingError } from '@/utils/UserFacingError';
+
+import type { AppStores } from './createAppStores';
+
+export interface ImportSummary {
+  serverCount: number;
+  scriptCount: number;
+  /** Servers and scripts that this phone already had. */
+  skippedCount: number;
+}
+
+type TransferScript = TransferContent['scripts'][number];
+
+export async function collectTransferContent(stores: AppStores): Promise<TransferContent> {
+  const { loadScripts, readScript } = stores.scripts.getState();
+  await loadScripts();
+  const scripts: TransferScript[] = [];
+  for (const script of stores.scripts.getState().scripts) {
+    const { body } = await readScript(script.id).catch((cause: unknown) => {
+      throw new UserFacingError(`${script.name} cannot be read, so nothing was exported. Open or delete it, then try again.`, { cause });
+    });
+    scripts.push({ ...script, body });
+  }
+  return { servers: stores.servers.getState().servers, scripts };
+}
+
+/** Adds what is missing and changes nothing that exists, so an interrupted import can be repeated. */
+export async function importTransferContent(stores: AppStores, content: TransferContent): Promise<ImportSummary> {
+  content.scripts.forEach(validateScript);
+  const { getServer, addServer } = stores.servers.getState();
+  const summary = { serverCount: 0, scriptCount: 0, skippedCount: 0 };
+
+  for (const server of content.servers) {
+    const isNew = !getServer(server.id);
+    if (isNew) await addServer(server, null);
+    summary[isNew ? 'serverCount' : 'skippedCount'] += 1;
+  }
+
+  await stores.scripts.getState().loadScripts();
+  for (const script of content.scripts) {
+    const isNew = !(await hasScript(stores, script));
+    if (isNew) await stores.scripts.getState().createScript(script);
+    summary[isNew ? 'scriptCount' : 'skippedCount'] += 1;
+  }
+  return summary;
+}
+
+function validateScript(script: TransferScript): void {
+  try {
+    measureScript(script);
+  } catch (cause) {
+    throw new UserFacingError(`Nothing was imported because of ${script.name}. ${getUserMessage(cause, 'It is damaged.')}`, { cause });
+  }
+}
+
+/** Also finds a script that an earlier import stored under a suffixed name, such as `Report (2).ps1`. */
+async function hasScript(stores: AppStores, { name, body }: TransferScript): Promise<boolean> {
+  const { scripts, readScript } = stores.scripts.getState();
+  const stem = name.replace(/\.[^.]*$/, '').toLowerCase();
+  for (const script of scripts) {
+    const storedName = script.name.toLowerCase();
+    if (!storedName.startsWith(`${stem}.`) && !storedName.startsWith(`${stem} (`)) continue;
+    const stored = await readScript(script.id).catch(() => null);
+    if (stored?.body === body) return true;
+  }
+  return false;
+}
