@@ -1,9 +1,20 @@
+import { readFileSync } from 'node:fs';
+import path from 'node:path';
+
 import type { ExpoConfig } from 'expo/config';
 
-import { version } from './package.json';
+import { dependencies, version } from './package.json';
 
 const BACKGROUND_COLOR = '#07090F';
 const APPLICATION_ID = 'app.poshdeck';
+
+/** Lists the shipped libraries for the About screen. */
+function listLibraries(): { name: string; license: string }[] {
+  return Object.keys(dependencies).map((name) => {
+    const manifestText = readFileSync(path.join(__dirname, 'node_modules', name, 'package.json'), 'utf8');
+    return { name, license: (JSON.parse(manifestText) as { license: string }).license };
+  });
+}
 
 const config: ExpoConfig = {
   name: 'Poshdeck',
@@ -47,6 +58,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     appVersion: version,
+    libraries: listLibraries(),
     referenceBundleUrl: process.env.POSHDECK_REFERENCE_BUNDLE_URL,
     blogFeedUrl: 'https://devblogs.microsoft.com/powershell/feed/',
     socialFeedUrl: 'https://bsky.app/profile/powershell.org/rss',

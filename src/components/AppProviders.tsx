@@ -1,5 +1,6 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
@@ -9,6 +10,7 @@ import { AppContext } from '@/contexts/AppContext';
 import type { AppServices } from '@/services/AppServices';
 import type { AppStores } from '@/stores/createAppStores';
 
+import { PrivacyCover, useAppLock } from './PrivacyCover';
 import { ToastMessage, useToastLifecycle } from './ToastMessage';
 import { SheetOverlayContext } from './ui/Sheet';
 import { createSheetQueue, SheetQueueContext } from './ui/sheetQueue';
@@ -41,17 +43,23 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
   );
 }
 
-const OVERLAY = <ToastMessage />;
+const OVERLAY = (<><ToastMessage /><PrivacyCover /></>);
 
 function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [sheetQueue] = useState(createSheetQueue);
+  const isLocked = useAppLock();
+  const overlay = useMemo(() => ({ element: OVERLAY, isContentHidden: isLocked }), [isLocked]);
   useToastLifecycle();
   return (
     <SheetQueueContext value={sheetQueue}>
-      <SheetOverlayContext value={OVERLAY}>
-        {children}
+      <SheetOverlayContext value={overlay}>
+<View aria-hidden={isLocked} style={styles.content}>{children}</View>
         {OVERLAY}
       </SheetOverlayContext>
     </SheetQueueContext>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flex: 1 },
+});

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
 import { ScriptEditorScreen } from '@/screens/scripts/editor/ScriptEditorScreen';
+import { ServerFormScreen } from '@/screens/servers/form/ServerFormScreen';
 
 import { navigatorOptions } from './navigatorOptions';
 import type { RootStackParams } from './routes';
@@ -16,6 +17,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Console" component={ConsoleScreen} />
       <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} getId={({ params }) => params.scriptId} />
+      <Stack.Screen name="ServerForm" component={ServerFormScreen} />
     </Stack.Navigator>
   );
 }

@@ -23,6 +23,9 @@ export interface NetworkMonitor {
 
 export type HapticKind = 'selection' | 'success' | 'error';
 
+/** `unavailable` means that the phone has no passcode. */
+export type AuthenticationResult = 'authenticated' | 'refused' | 'unavailable';
+
 /** Everything that an entry point hands to the app. */
 export interface AppServices {
   configuration: AppConfiguration;
@@ -37,5 +40,7 @@ export interface AppServices {
   gateway: { pages: GatewayPageRegistry; WebView: ComponentType<GatewayWebViewProps> };
   copyText: (text: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
+  /** Asks for biometrics or the passcode. */
+  authenticateUser: () => Promise<AuthenticationResult>;
   playHaptic: (kind: HapticKind) => void;
 }

@@ -14,8 +14,8 @@ export interface ImportSummary {
 type TransferScript = TransferContent['scripts'][number];
 
 export async function collectTransferContent(stores: AppStores): Promise<TransferContent> {
-  const { loadScripts, readScript } = stores.scripts.getState();
-  await loadScripts();
+  const { readScript } = stores.scripts.getState();
+  await loadScripts(stores);
   const scripts: TransferScript[] = [];
   for (const script of stores.scripts.getState().scripts) {
     const { body } = await readScript(script.id).catch((cause: unknown) => {
@@ -38,13 +38,18 @@ export async function importTransferContent(stores: AppStores, content: Transfer
     summary[isNew ? 'serverCount' : 'skippedCount'] += 1;
   }
 
-  await stores.scripts.getState().loadScripts();
+  await loadScripts(stores);
   for (const script of content.scripts) {
     const isNew = !(await hasScript(stores, script));
     if (isNew) await stores.scripts.getState().createScript(script);
     summary[isNew ? 'scriptCount' : 'skippedCount'] += 1;
   }
   return summary;
+}
+
+async function loadScripts({ scripts }: AppStores): Promise<void> {
+  await scripts.getState().loadScripts();
+  if (scripts.getState().loadStatus === 'failed') throw new UserFacingError('Your scripts could not be read. Try again.');
 }
 
 function validateScript(script: TransferScript): void {

@@ -1,4 +1,4 @@
-import type { AppServices, NetworkStatus } from '@/services/AppServices';
+import type { AppServices, AuthenticationResult, NetworkStatus } from '@/services/AppServices';
 import type { OutgoingFile, ReadableFile } from '@/services/FileService';
 import { GatewayPageRegistry } from '@/services/remote/gateway/GatewayPageRegistry';
 import { FakeRemoteSession } from '@dev/FakeRemoteSession';
@@ -46,6 +46,7 @@ export function createTestServices() {
   return {
     configuration: {
       appVersion: '1.0.0',
+      libraries: [{ name: 'react', license: 'MIT' }],
       referenceBundleUrl: 'https://reference.test/bundle.json',
       blogFeedUrl: 'https://feeds.test/blog.xml',
       socialFeedUrl: 'https://feeds.test/social.xml',
@@ -64,6 +65,7 @@ export function createTestServices() {
     gateway: { pages: new GatewayPageRegistry({ hasPrivateCookieStores: true }), WebView: () => null },
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
+    authenticateUser: jest.fn((): Promise<AuthenticationResult> => Promise.resolve('authenticated')),
     playHaptic: jest.fn(),
   } satisfies AppServices;
 }

@@ -13,7 +13,7 @@ import { IconTile } from './IconTile';
 import { createSheetQueue, SheetQueueContext, useSheetPresentation } from './sheetQueue';
 
 /** A sheet is a native window above the app, so it draws the app's toasts and lock screen again on top of itself. */
-export const SheetOverlayContext = createContext<ReactNode>(null);
+export const SheetOverlayContext = createContext<{ element: ReactNode; isContentHidden: boolean }>({ element: null, isContentHidden: false });
 
 interface SheetProps {
   isVisible: boolean;
@@ -74,6 +74,7 @@ export function Sheet(props: SheetProps): ReactElement {
           style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
         >
           <View
+            aria-hidden={overlay.isContentHidden}
             onAccessibilityEscape={onClose}
             style={[styles.sheet, isFullHeight && styles.fill, { paddingBottom: insets.bottom + spacing.lg }]}
           >
@@ -107,7 +108,7 @@ export function Sheet(props: SheetProps): ReactElement {
             {footer && <View style={styles.content}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
-        {overlay}
+        {overlay.element}
       </SheetQueueContext>
     </Modal>
   );

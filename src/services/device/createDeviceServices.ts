@@ -8,6 +8,7 @@ import type { AppServices } from '../AppServices';
 import { createCloudProviders } from '../cloud/createCloudProviders';
 import { createSessionFactory } from '../remote/createSessionFactory';
 import { GatewayPageRegistry } from '../remote/gateway/GatewayPageRegistry';
+import { authenticateUser } from './authenticateUser';
 import { connectTcpStream } from './connectTcpStream';
 import { createDeviceNetworkMonitor } from './createDeviceNetworkMonitor';
 import { deviceFileService } from './deviceFileService';
@@ -32,6 +33,7 @@ export function createDeviceServices(configuration: AppConfiguration): AppServic
     gateway: { pages: gatewayPages, WebView: GatewayWebView },
     copyText: async (text) => void (await setStringAsync(text)),
     openWebPage: async (url) => void (await openBrowserAsync(url)),
+    authenticateUser,
     playHaptic,
   };
 }
