@@ -30,7 +30,8 @@ export function createPreviewServices(
     }),
     copyText: (text) => navigator.clipboard.writeText(text),
     openWebPage: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')),
-    authenticateUser: () => Promise.resolve(window.confirm('Simulate a successful Face ID?') ? 'authenticated' : 'refused'),
+    authenticateUser: () =>
+      Promise.resolve(window.confirm('Simulate a successful Face ID?') ? 'authenticated' : 'refused'),
     playHaptic: () => undefined,
   };
 }

@@ -43,7 +43,12 @@ export function AppProviders({ services, stores, children }: AppProvidersProps):
   );
 }
 
-const OVERLAY = (<><ToastMessage /><PrivacyCover /></>);
+const OVERLAY = (
+  <>
+    <ToastMessage />
+    <PrivacyCover />
+  </>
+);
 
 function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   const [sheetQueue] = useState(createSheetQueue);
@@ -53,7 +58,9 @@ function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <SheetQueueContext value={sheetQueue}>
       <SheetOverlayContext value={overlay}>
-<View aria-hidden={isLocked} style={styles.content}>{children}</View>
+        <View aria-hidden={isLocked} style={styles.content}>
+          {children}
+        </View>
         {OVERLAY}
       </SheetOverlayContext>
     </SheetQueueContext>

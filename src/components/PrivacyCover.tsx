@@ -15,7 +15,11 @@ export function PrivacyCover(): ReactElement | null {
   return (
     <View style={[StyleSheet.absoluteFill, styles.cover]}>
       {isLocked ? (
-        <EmptyState icon="lock-outline" title="Poshdeck is locked" message="Unlock it with your face, fingerprint or passcode.">
+        <EmptyState
+          icon="lock-outline"
+          title="Poshdeck is locked"
+          message="Unlock it with your face, fingerprint or passcode."
+        >
           <Button icon="lock-open-variant-outline" label="Unlock" onPress={() => void unlock()} />
         </EmptyState>
       ) : (
@@ -33,7 +37,9 @@ export function useAppLock(): boolean {
   useEffect(() => {
     const { setActivity } = appLock.getState();
     if (AppState.currentState === 'active') setActivity('active');
-    const subscription = AppState.addEventListener('change', (status) => setActivity(status === 'active' || status === 'background' ? status : 'inactive'));
+    const subscription = AppState.addEventListener('change', (status) =>
+      setActivity(status === 'active' || status === 'background' ? status : 'inactive'),
+    );
     return () => subscription.remove();
   }, [appLock]);
 

@@ -4,6 +4,9 @@ import type { ReactElement } from 'react';
 import { CloudAccountsScreen } from '@/screens/more/cloud/CloudAccountsScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { NewsScreen } from '@/screens/more/news/NewsScreen';
+import { AboutScreen } from '@/screens/more/settings/AboutScreen';
+import { SettingsScreen } from '@/screens/more/settings/SettingsScreen';
+import { TrustedKeysScreen } from '@/screens/more/settings/TrustedKeysScreen';
 
 import { navigatorOptions } from './navigatorOptions';
 import type { MoreStackParams } from './routes';
@@ -16,6 +19,9 @@ export function MoreNavigator(): ReactElement {
       <Stack.Screen name="MoreHome" component={MoreScreen} />
       <Stack.Screen name="CloudAccounts" component={CloudAccountsScreen} />
       <Stack.Screen name="News" component={NewsScreen} />
+      <Stack.Screen name="Settings" component={SettingsScreen} />
+      <Stack.Screen name="TrustedKeys" component={TrustedKeysScreen} />
+      <Stack.Screen name="About" component={AboutScreen} />
     </Stack.Navigator>
   );
 }

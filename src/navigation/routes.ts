@@ -9,6 +9,9 @@ export type MoreStackParams = {
   MoreHome: undefined;
   CloudAccounts: undefined;
   News: undefined;
+  Settings: undefined;
+  TrustedKeys: undefined;
+  About: undefined;
 };
 
 export type TabParams = {
@@ -24,7 +27,7 @@ export type RootStackParams = {
   Console: { serverId: string };
   /** `errorPosition` is one-based, and is marked and scrolled to. */
   ScriptEditor: { scriptId: string; errorPosition?: { line: number; column: number } };
-  ServerForm: { serverId: string } | undefined;
+  ServerForm: { serverId: string; isDuplicate?: boolean } | undefined;
 };
 
 export type RootScreenProps<Name extends keyof RootStackParams> = NativeStackScreenProps<RootStackParams, Name>;

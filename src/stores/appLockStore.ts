@@ -21,7 +21,10 @@ interface AppLockState {
 export type AppLockStore = StoreApi<AppLockState>;
 
 /** `settings` must be loaded. */
-export function createAppLockStore(authenticateUser: AppServices['authenticateUser'], settings: SettingsStore): AppLockStore {
+export function createAppLockStore(
+  authenticateUser: AppServices['authenticateUser'],
+  settings: SettingsStore,
+): AppLockStore {
   const isLockEnabled = (): boolean => settings.getState().settings.isAppLockEnabled;
   let isAuthenticating = false;
   let shouldAskOnReturn = isLockEnabled();
@@ -62,7 +65,8 @@ export function createAppLockStore(authenticateUser: AppServices['authenticateUs
     async setLockEnabled(isEnabled) {
       const result = await requestAuthentication();
       if (result === 'refused') return;
-      if (result === 'unavailable' && isEnabled) throw new UserFacingError('Set a passcode on this phone first, then turn on App lock.');
+      if (result === 'unavailable' && isEnabled)
+        throw new UserFacingError('Set a passcode on this phone first, then turn on App lock.');
       set({ isLocked: false });
       await settings.getState().updateSettings({ isAppLockEnabled: isEnabled });
     },

@@ -10,6 +10,7 @@ import { ScriptRepository } from '@/services/storage/ScriptRepository';
 import { SecretRepository } from '@/services/storage/SecretRepository';
 import { ServerRepository } from '@/services/storage/ServerRepository';
 
+import { createAppLockStore, type AppLockStore } from './appLockStore';
 import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccountsStore';
 import { createCommandsStore, type CommandsStore } from './commandsStore';
 import { createFeedsStore, type FeedsStore } from './feedsStore';
@@ -30,6 +31,7 @@ export interface AppStores {
   toast: ToastStore;
   network: NetworkStore;
   settings: SettingsStore;
+  appLock: AppLockStore;
   servers: ServersStore;
   history: HistoryStore;
   prompts: PromptsStore;
@@ -86,6 +88,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     toast,
     network,
     settings,
+    appLock: createAppLockStore(services.authenticateUser, settings),
     servers,
     history,
     prompts,

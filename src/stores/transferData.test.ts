@@ -24,7 +24,9 @@ it('moves a script with its encoding and line endings', async () => {
 
   await transferData(await createFilledStores(), target);
 
-  expect((await collectTransferContent(target)).scripts).toMatchObject([{ name: 'Report.ps1', body: '"größe"\r\n', encoding: UTF16 }]);
+  expect((await collectTransferContent(target)).scripts).toMatchObject([
+    { name: 'Report.ps1', body: '"größe"\r\n', encoding: UTF16 },
+  ]);
 });
 
 it('writes neither a secret nor its reference into the file', async () => {
@@ -49,7 +51,12 @@ it('keeps both scripts when a different one has the same name', async () => {
 
   await transferData(await createFilledStores(), target);
 
-  expect(target.scripts.getState().scripts.map(({ name }) => name).sort()).toEqual(['Report (2).ps1', 'report.ps1']);
+  expect(
+    target.scripts
+      .getState()
+      .scripts.map(({ name }) => name)
+      .sort(),
+  ).toEqual(['Report (2).ps1', 'report.ps1']);
 });
 
 it('adds nothing when the same file is imported again', async () => {
@@ -65,7 +72,9 @@ it('imports nothing when one script is over the limit', async () => {
   const stores = await createAppStores(createTestServices());
   const script = { name: 'Huge.ps1', body: 'x'.repeat(MAX_SCRIPT_BYTES + 1), encoding: UTF16, isPinned: false };
 
-  await expect(importTransferContent(stores, { servers: [createServer()], scripts: [script] })).rejects.toThrow('Huge.ps1');
+  await expect(importTransferContent(stores, { servers: [createServer()], scripts: [script] })).rejects.toThrow(
+    'Huge.ps1',
+  );
 
   expect(stores.servers.getState().servers).toEqual([]);
 });

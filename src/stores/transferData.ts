@@ -19,7 +19,10 @@ export async function collectTransferContent(stores: AppStores): Promise<Transfe
   const scripts: TransferScript[] = [];
   for (const script of stores.scripts.getState().scripts) {
     const { body } = await readScript(script.id).catch((cause: unknown) => {
-      throw new UserFacingError(`${script.name} cannot be read, so nothing was exported. Open or delete it, then try again.`, { cause });
+      throw new UserFacingError(
+        `${script.name} cannot be read, so nothing was exported. Open or delete it, then try again.`,
+        { cause },
+      );
     });
     scripts.push({ ...script, body });
   }
@@ -49,14 +52,18 @@ export async function importTransferContent(stores: AppStores, content: Transfer
 
 async function loadScripts({ scripts }: AppStores): Promise<void> {
   await scripts.getState().loadScripts();
-  if (scripts.getState().loadStatus === 'failed') throw new UserFacingError('Your scripts could not be read. Try again.');
+  if (scripts.getState().loadStatus === 'failed')
+    throw new UserFacingError('Your scripts could not be read. Try again.');
 }
 
 function validateScript(script: TransferScript): void {
   try {
     measureScript(script);
   } catch (cause) {
-    throw new UserFacingError(`Nothing was imported because of ${script.name}. ${getUserMessage(cause, 'It is damaged.')}`, { cause });
+    throw new UserFacingError(
+      `Nothing was imported because of ${script.name}. ${getUserMessage(cause, 'It is damaged.')}`,
+      { cause },
+    );
   }
 }
 

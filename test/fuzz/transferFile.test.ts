@@ -15,7 +15,12 @@ const mutatedFile = fc
   .map((mutations) => mutations.reduce((bytes, [index, value]) => bytes.with(index, value), VALID_FILE));
 
 const arbitraryContent = fc
-  .record({ format: fc.constant('poshdeck-export'), version: fc.constant(1), servers: fc.jsonValue(), scripts: fc.jsonValue() })
+  .record({
+    format: fc.constant('poshdeck-export'),
+    version: fc.constant(1),
+    servers: fc.jsonValue(),
+    scripts: fc.jsonValue(),
+  })
   .map((value) => new TextEncoder().encode(JSON.stringify(value)));
 
 it(

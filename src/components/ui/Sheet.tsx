@@ -13,7 +13,10 @@ import { IconTile } from './IconTile';
 import { createSheetQueue, SheetQueueContext, useSheetPresentation } from './sheetQueue';
 
 /** A sheet is a native window above the app, so it draws the app's toasts and lock screen again on top of itself. */
-export const SheetOverlayContext = createContext<{ element: ReactNode; isContentHidden: boolean }>({ element: null, isContentHidden: false });
+export const SheetOverlayContext = createContext<{ element: ReactNode; isContentHidden: boolean }>({
+  element: null,
+  isContentHidden: false,
+});
 
 interface SheetProps {
   isVisible: boolean;

@@ -7,6 +7,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 
 import { CloudAccountsCard } from './cloud/CloudAccountsCard';
 import { NewsCard } from './news/NewsCard';
+import { SettingsCards } from './settings/SettingsCards';
 
 export function MoreScreen(): ReactElement {
   return (
@@ -15,6 +16,8 @@ export function MoreScreen(): ReactElement {
         <ListSectionTitle title="Online" />
         <CloudAccountsCard />
         <NewsCard />
+        <ListSectionTitle title="On this phone" />
+        <SettingsCards />
       </ScrollContent>
     </Screen>
   );

@@ -24,12 +24,16 @@ export type TransferContent = z.infer<typeof contentSchema>;
 
 export function validateTransferSize(byteCount: number): void {
   if (byteCount > MAX_TRANSFER_FILE_BYTES) {
-    throw new UserFacingError(`An export file can be ${formatByteCount(MAX_TRANSFER_FILE_BYTES)} at most. Share the largest scripts one by one.`);
+    throw new UserFacingError(
+      `An export file can be ${formatByteCount(MAX_TRANSFER_FILE_BYTES)} at most. Share the largest scripts one by one.`,
+    );
   }
 }
 
 export function encodeTransferFile(content: TransferContent): Uint8Array {
-  const bytes = utf8fromString(JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, ...contentSchema.parse(content) }, null, 2));
+  const bytes = utf8fromString(
+    JSON.stringify({ format: FORMAT_NAME, version: FORMAT_VERSION, ...contentSchema.parse(content) }, null, 2),
+  );
   validateTransferSize(bytes.length);
   return bytes;
 }
@@ -39,12 +43,14 @@ export function decodeTransferFile(bytes: Uint8Array): TransferContent {
   const value = parseJson(decodeText(bytes).text);
   const header = headerSchema.safeParse(value);
   if (!header.success) throw new UserFacingError('This is not a Poshdeck export. Choose a file made with Export.');
-  if (header.data.version > FORMAT_VERSION) throw new UserFacingError('This file is from a newer Poshdeck. Update the app, then import it.');
+  if (header.data.version > FORMAT_VERSION)
+    throw new UserFacingError('This file is from a newer Poshdeck. Update the app, then import it.');
 
   const content = contentSchema.safeParse(value);
   if (content.success) return content.data;
   const [list, index, field] = content.error.issues[0]?.path.map(String) ?? [];
-  const location = index === undefined ? `its list of ${list}` : `${field ?? 'the content'} of entry ${Number(index) + 1} in ${list}`;
+  const location =
+    index === undefined ? `its list of ${list}` : `${field ?? 'the content'} of entry ${Number(index) + 1} in ${list}`;
   throw new UserFacingError(`This export is damaged: ${location} is not valid. Nothing was imported.`);
 }
 

@@ -18,7 +18,10 @@ import { MoreCard } from '../MoreCard';
 
 const CREDITS = [
   { title: 'PowerShell documentation', text: '© Microsoft Corporation, under CC BY 4.0, reformatted for this app.' },
-  { title: 'Inter and JetBrains Mono', text: 'By the Inter and JetBrains Mono project authors, under the SIL Open Font License 1.1.' },
+  {
+    title: 'Inter and JetBrains Mono',
+    text: 'By the Inter and JetBrains Mono project authors, under the SIL Open Font License 1.1.',
+  },
   { title: 'Material Design Icons', text: 'By Pictogrammers, under the Apache License 2.0.' },
 ];
 
@@ -48,12 +51,21 @@ export function AboutScreen(): ReactElement {
             </View>
           ))}
         </Panel>
-        <MoreCard icon="license" title="Open-source licences" status={formatCount(libraries.length, 'library', 'libraries')} onPress={() => setIsLicenceListVisible(true)} />
+        <MoreCard
+          icon="license"
+          title="Open-source licences"
+          status={formatCount(libraries.length, 'library', 'libraries')}
+          onPress={() => setIsLicenceListVisible(true)}
+        />
         <AppText variant="secondary" color="textMuted" style={styles.centered}>
           PowerShell and Windows are trademarks of Microsoft. Poshdeck is not affiliated with Microsoft.
         </AppText>
       </ScrollContent>
-      <Sheet isVisible={isLicenceListVisible} title="Open-source licences" onClose={() => setIsLicenceListVisible(false)}>
+      <Sheet
+        isVisible={isLicenceListVisible}
+        title="Open-source licences"
+        onClose={() => setIsLicenceListVisible(false)}
+      >
         {libraries.map(({ name, license }) => (
           <View key={name} style={styles.library}>
             <AppText variant="codeSmall" style={styles.libraryName}>
@@ -72,6 +84,13 @@ export function AboutScreen(): ReactElement {
 const styles = StyleSheet.create({
   identity: { alignItems: 'center', gap: spacing.sm, paddingVertical: spacing.md },
   centered: { textAlign: 'center' },
-  library: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.border },
+  library: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
   libraryName: { flex: 1 },
 });

@@ -25,7 +25,14 @@ export function DefaultPortField({ label, settingName }: DefaultPortFieldProps):
   }
 
   return (
-    <TextField label={label} inputMode="numeric" value={text} onChangeText={changeText} errorMessage={portTextSchema.safeParse(text).error?.issues[0]?.message} containerStyle={styles.field} />
+    <TextField
+      label={label}
+      inputMode="numeric"
+      value={text}
+      onChangeText={changeText}
+      errorMessage={portTextSchema.safeParse(text).error?.issues[0]?.message}
+      containerStyle={styles.field}
+    />
   );
 }
 

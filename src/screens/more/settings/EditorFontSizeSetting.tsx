@@ -21,11 +21,21 @@ export function EditorFontSizeSetting(): ReactElement {
     <Panel>
       <View style={styles.row}>
         <AppText style={styles.label}>Font size</AppText>
-        <IconButton icon="minus" label="Smaller font" isDisabled={fontSize <= MIN_EDITOR_FONT_SIZE} onPress={() => updateSettings({ editorFontSize: fontSize - 1 })} />
+        <IconButton
+          icon="minus"
+          label="Smaller font"
+          isDisabled={fontSize <= MIN_EDITOR_FONT_SIZE}
+          onPress={() => updateSettings({ editorFontSize: fontSize - 1 })}
+        />
         <AppText variant="name" aria-live="polite" style={styles.value}>
           {fontSize}
         </AppText>
-        <IconButton icon="plus" label="Larger font" isDisabled={fontSize >= MAX_EDITOR_FONT_SIZE} onPress={() => updateSettings({ editorFontSize: fontSize + 1 })} />
+        <IconButton
+          icon="plus"
+          label="Larger font"
+          isDisabled={fontSize >= MAX_EDITOR_FONT_SIZE}
+          onPress={() => updateSettings({ editorFontSize: fontSize + 1 })}
+        />
       </View>
       <ScrollView horizontal tabIndex={0} style={styles.sample} contentContainerStyle={styles.sampleContent}>
         <AppText variant="code" allowFontScaling={false} style={{ fontSize, lineHeight: fontSize * 1.5 }}>

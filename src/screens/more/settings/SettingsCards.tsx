@@ -13,12 +13,30 @@ export function SettingsCards(): ReactElement {
   const stores = useStores();
   const { appVersion } = useServices().configuration;
   const { editorFontSize, isAppLockEnabled } = useStore(stores.settings, (state) => state.settings);
-  const trustedKeyCount = useStore(stores.servers, (state) => state.servers.filter((server) => server.trustedHostKey).length);
+  const trustedKeyCount = useStore(
+    stores.servers,
+    (state) => state.servers.filter((server) => server.trustedHostKey).length,
+  );
   return (
     <>
-      <MoreCard icon="cog-outline" title="Settings" status={`Font size ${editorFontSize} · App lock ${isAppLockEnabled ? 'on' : 'off'}`} onPress={() => navigation.navigate('Settings')} />
-      <MoreCard icon="shield-key-outline" title="Trusted host keys" status={trustedKeyCount > 0 ? formatCount(trustedKeyCount, 'server') : 'None yet'} onPress={() => navigation.navigate('TrustedKeys')} />
-      <MoreCard icon="information-outline" title="About" status={`Poshdeck ${appVersion}`} onPress={() => navigation.navigate('About')} />
+      <MoreCard
+        icon="cog-outline"
+        title="Settings"
+        status={`Font size ${editorFontSize} · App lock ${isAppLockEnabled ? 'on' : 'off'}`}
+        onPress={() => navigation.navigate('Settings')}
+      />
+      <MoreCard
+        icon="shield-key-outline"
+        title="Trusted host keys"
+        status={trustedKeyCount > 0 ? formatCount(trustedKeyCount, 'server') : 'None yet'}
+        onPress={() => navigation.navigate('TrustedKeys')}
+      />
+      <MoreCard
+        icon="information-outline"
+        title="About"
+        status={`Poshdeck ${appVersion}`}
+        onPress={() => navigation.navigate('About')}
+      />
     </>
   );
 }

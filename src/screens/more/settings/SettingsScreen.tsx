@@ -26,14 +26,20 @@ export function SettingsScreen({ navigation }: NativeStackScreenProps<MoreStackP
   const { showToast, showError } = stores.toast.getState();
 
   function setLockEnabled(isEnabled: boolean): void {
-    stores.appLock.getState().setLockEnabled(isEnabled).catch((error: unknown) => showError(error, 'App lock could not be changed. Try again.'));
+    stores.appLock
+      .getState()
+      .setLockEnabled(isEnabled)
+      .catch((error: unknown) => showError(error, 'App lock could not be changed. Try again.'));
   }
 
   function clearAllHistory(): void {
-    stores.history.getState().clearAllHistory().then(
-      () => showToast('History cleared'),
-      (error: unknown) => showError(error, 'The history could not be cleared. Try again.'),
-    );
+    stores.history
+      .getState()
+      .clearAllHistory()
+      .then(
+        () => showToast('History cleared'),
+        (error: unknown) => showError(error, 'The history could not be cleared. Try again.'),
+      );
   }
 
   return (
@@ -48,11 +54,21 @@ export function SettingsScreen({ navigation }: NativeStackScreenProps<MoreStackP
         </View>
         <ListSectionTitle title="Security" />
         <Panel>
-          <SwitchRow label="App lock" description="Ask for your face, fingerprint or passcode each time Poshdeck opens" value={isAppLockEnabled} onChange={setLockEnabled} />
+          <SwitchRow
+            label="App lock"
+            description="Ask for your face, fingerprint or passcode each time Poshdeck opens"
+            value={isAppLockEnabled}
+            onChange={setLockEnabled}
+          />
         </Panel>
         <ListSectionTitle title="Your data" />
         <TransferSetting />
-        <Button variant="destructive" icon="history" label="Clear all history" onPress={() => setIsClearingConfirmationVisible(true)} />
+        <Button
+          variant="destructive"
+          icon="history"
+          label="Clear all history"
+          onPress={() => setIsClearingConfirmationVisible(true)}
+        />
       </ScrollContent>
       <ConfirmSheet
         isVisible={isClearingConfirmationVisible}

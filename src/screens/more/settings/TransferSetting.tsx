@@ -41,7 +41,11 @@ export function TransferSetting(): ReactElement {
 
   async function exportData(): Promise<void> {
     const bytes = encodeTransferFile(await collectTransferContent(stores));
-    await files.shareFile({ name: `poshdeck-${format(new Date(), 'yyyy-MM-dd')}.json`, bytes, mimeType: 'application/json' });
+    await files.shareFile({
+      name: `poshdeck-${format(new Date(), 'yyyy-MM-dd')}.json`,
+      bytes,
+      mimeType: 'application/json',
+    });
   }
 
   async function importData(): Promise<void> {
@@ -58,19 +62,29 @@ export function TransferSetting(): ReactElement {
     try {
       await (direction === 'export' ? exportData() : importData());
     } catch (error) {
-      setOutcome({ tone: 'error', title: `The ${direction} did not finish`, message: getUserMessage(error, 'Try again.') });
+      setOutcome({
+        tone: 'error',
+        title: `The ${direction} did not finish`,
+        message: getUserMessage(error, 'Try again.'),
+      });
     }
     setBusyDirection(null);
   }
 
   const createButtonProps = (direction: Direction) =>
-    ({ variant: 'secondary', isBusy: busyDirection === direction, isDisabled: busyDirection !== null, onPress: () => void runTransfer(direction) }) as const;
+    ({
+      variant: 'secondary',
+      isBusy: busyDirection === direction,
+      isDisabled: busyDirection !== null,
+      onPress: () => void runTransfer(direction),
+    }) as const;
 
   return (
     <Panel>
       <AppText>Move to a new phone</AppText>
       <AppText variant="secondary" color="textSecondary">
-        One file holds your servers and scripts, without saved passwords, keys or history. Importing never overwrites anything.
+        One file holds your servers and scripts, without saved passwords, keys or history. Importing never overwrites
+        anything.
       </AppText>
       <ButtonRow>
         <Button icon="export-variant" label="Export" {...createButtonProps('export')} />

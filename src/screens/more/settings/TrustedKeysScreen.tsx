@@ -32,10 +32,13 @@ export function TrustedKeysScreen(): ReactElement {
   function forgetKey(): void {
     if (!removal.target) return;
     const { showToast, showError } = stores.toast.getState();
-    stores.servers.getState().updateServer(removal.target.id, { trustedHostKey: undefined }).then(
-      () => showToast('Key forgotten'),
-      (error: unknown) => showError(error, 'The key could not be forgotten. Try again.'),
-    );
+    stores.servers
+      .getState()
+      .updateServer(removal.target.id, { trustedHostKey: undefined })
+      .then(
+        () => showToast('Key forgotten'),
+        (error: unknown) => showError(error, 'The key could not be forgotten. Try again.'),
+      );
   }
 
   function renderEntry({ item: { server, hostKey } }: { item: (typeof entries)[number] }): ReactElement {
@@ -56,11 +59,28 @@ export function TrustedKeysScreen(): ReactElement {
   }
 
   return (
-    <Screen header={<ScreenHeader title="Trusted host keys" subtitle={formatCount(entries.length, 'server')} onBack={navigation.goBack} />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Trusted host keys"
+          subtitle={formatCount(entries.length, 'server')}
+          onBack={navigation.goBack}
+        />
+      }
+    >
       {entries.length === 0 ? (
-        <EmptyState icon="shield-key-outline" title="No trusted keys yet" message="A key appears here once you confirm an SSH server’s fingerprint." />
+        <EmptyState
+          icon="shield-key-outline"
+          title="No trusted keys yet"
+          message="A key appears here once you confirm an SSH server’s fingerprint."
+        />
       ) : (
-        <FlashList data={entries} keyExtractor={({ server }) => server.id} renderItem={renderEntry} contentContainerStyle={styles.list} />
+        <FlashList
+          data={entries}
+          keyExtractor={({ server }) => server.id}
+          renderItem={renderEntry}
+          contentContainerStyle={styles.list}
+        />
       )}
       <ConfirmSheet
         isVisible={removal.isVisible}

@@ -5,6 +5,9 @@ import type { Settings } from '@/services/storage/settingsSchema';
 export function useUpdateSettings(): (changes: Partial<Settings>) => void {
   const { settings, toast } = useStores();
   return (changes) => {
-    settings.getState().updateSettings(changes).catch((error: unknown) => toast.getState().showError(error, 'The setting could not be saved. Try again.'));
+    settings
+      .getState()
+      .updateSettings(changes)
+      .catch((error: unknown) => toast.getState().showError(error, 'The setting could not be saved. Try again.'));
   };
 }
