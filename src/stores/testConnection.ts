@@ -1,4 +1,5 @@
 import type { AppServices } from '@/services/AppServices';
+import { probeGateway } from '@/services/remote/gateway/probeGateway';
 import { SessionError, type SessionFailure } from '@/services/remote/SessionFailure';
 import type { Server, TrustedHostKey } from '@/services/storage/serverSchema';
 import { formatDuration } from '@/utils/formatDuration';
@@ -17,17 +18,26 @@ interface ConnectionTest {
   onHostKeyTrusted: (hostKey: TrustedHostKey) => void;
 }
 
-/** Connects, then disconnects. It stores nothing about `server`. */
+/** Connects, then disconnects; a gateway is only probed. It stores nothing about `server`. */
 export async function testConnection(
   services: AppServices,
   stores: AppStores,
   test: ConnectionTest,
 ): Promise<ConnectionTestResult> {
   try {
-    return await testSignIn(services, stores, test);
+    return await (test.server.protocol === 'web' ? testGateway(services, test) : testSignIn(services, stores, test));
   } catch (error) {
     return { isSuccess: false, failure: error instanceof SessionError ? error.failure : { kind: 'protocolError' } };
   }
+}
+
+async function testGateway(services: AppServices, { server, signal }: ConnectionTest): Promise<ConnectionTestResult> {
+  await probeGateway(services.fetch, server, { signal });
+  return {
+    isSuccess: true,
+    title: 'Gateway found',
+    message: 'The password was not checked, because a test sign-in would use up one of your gateway sessions.',
+  };
 }
 
 async function testSignIn(

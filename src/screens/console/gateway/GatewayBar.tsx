@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/Button';
 import { TagChip } from '@/components/ui/TagChip';
 import { colors, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
-import { DEFAULT_COMPUTER_NAME } from '@/services/remote/gateway/gatewayAddress';
+import { DEFAULT_COMPUTER_NAME } from '@/services/servers/serverFormValues';
 import type { Server } from '@/services/storage/serverSchema';
 
 /** Names the target computer, and leads to the gateway's page, where the user answers a command's questions. */

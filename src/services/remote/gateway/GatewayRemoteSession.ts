@@ -2,6 +2,7 @@ import { EventEmitter } from 'eventemitter3';
 
 import { CONNECT_TIMEOUT_MS } from '@/constants/limits';
 
+import { DEFAULT_COMPUTER_NAME } from '../../servers/serverFormValues';
 import type { Server } from '../../storage/serverSchema';
 import type {
   CommandResult,
@@ -15,7 +16,7 @@ import { SessionError, type SessionFailure } from '../SessionFailure';
 import { checkScript, checkSourceSize } from './checkSource';
 import { isConsolePage } from './classifyGatewayReply';
 import { isPromptedArgument, composeScriptCall, composeSingleLine, composeStandaloneScriptCall } from './composeInput';
-import { DEFAULT_COMPUTER_NAME, getGatewayUrl } from './gatewayAddress';
+import { getGatewayUrl } from './gatewayAddress';
 import { GatewayConsole } from './GatewayConsole';
 import type { GatewayBrowser } from './GatewayPage';
 import { PageDriver } from './PageDriver';

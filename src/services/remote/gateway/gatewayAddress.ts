@@ -1,7 +1,5 @@
+import { DEFAULT_GATEWAY_PATH } from '../../servers/serverFormValues';
 import type { Server } from '../../storage/serverSchema';
-
-export const DEFAULT_GATEWAY_PATH = '/pswa';
-export const DEFAULT_COMPUTER_NAME = 'localhost';
 
 export type GatewayAddress = Pick<Server, 'host' | 'port' | 'gatewayPath'>;
 

@@ -1,0 +1,38 @@
+import { expect } from '@playwright/test';
+
+import type { AppDriver } from '../support/AppDriver';
+import { ConsoleDriver } from '../support/ConsoleDriver';
+
+/** The steps on the preview's seeded server "Mock gateway". */
+export class GatewayDriver {
+  readonly console: ConsoleDriver;
+
+  constructor(private readonly app: AppDriver) {
+    this.console = new ConsoleDriver(app);
+  }
+
+  get gatewayPage() {
+    return this.app.page.frameLocator('iframe[title="Gateway page"]');
+  }
+
+  async openForm() {
+    await this.app.open();
+    await this.app.page.getByRole('button', { name: /^Mock gateway/ }).click({ delay: 800 });
+    await this.app.pressButton('Edit');
+  }
+
+  /** `computerName` picks the mock's outcome. */
+  async openConsole(computerName: string) {
+    await this.openForm();
+    await this.app.fillField('Computer name', computerName);
+    await this.app.fillField('Password', this.app.preview.configuration.mockGateway?.password ?? '');
+    await this.app.pressButton('Save');
+    await this.console.open('Mock gateway');
+  }
+
+  async connect() {
+    await this.app.open();
+    await this.console.open('Mock gateway');
+    await expect(this.app.page.getByText('Connected', { exact: true })).toBeVisible();
+  }
+}
