@@ -8,6 +8,7 @@ import { connectThroughProxy } from './preview/connectThroughProxy';
 import { createBrowserFileService } from './preview/createBrowserFileService';
 import { createGatewayStandIns } from './preview/createGatewayStandIns';
 import { createIndexedDbStores } from './preview/createIndexedDbStores';
+import { IframeHtmlView } from './preview/IframeHtmlView';
 
 /** The browser's stand-ins for the device adapters. */
 export function createPreviewServices(
@@ -28,6 +29,7 @@ export function createPreviewServices(
       gatewayBrowser: gatewayStandIns.gateway.pages,
       connectStream: (host, port, signal) => connectThroughProxy(devConfiguration.tcpProxyUrl, host, port, signal),
     }),
+    HtmlView: IframeHtmlView,
     copyText: (text) => navigator.clipboard.writeText(text),
     openWebPage: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')),
     authenticateUser: () =>

@@ -3,6 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 
 import type { DevConfiguration } from '../DevConfiguration';
+import { buildDevReference } from './buildDevReference';
 import { loadSshCredentials } from './loadSshCredentials';
 import { startLocalServers } from './startLocalServers';
 
@@ -29,6 +30,7 @@ async function startDevelopment(): Promise<void> {
   const credentials = loadSshCredentials(path.join(DEV_DIRECTORY, '.local-server', 'credentials.json'));
   const servers = await startLocalServers({ credentials, sshPort: SSH_PORT });
   printLogins(servers.configuration);
+  void buildDevReference();
 
   const expo = spawn(
     process.execPath,

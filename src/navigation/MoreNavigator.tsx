@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { CloudAccountsScreen } from '@/screens/more/cloud/CloudAccountsScreen';
+import { CustomHelpScreen } from '@/screens/more/custom-help/CustomHelpScreen';
 import { MoreScreen } from '@/screens/more/MoreScreen';
 import { NewsScreen } from '@/screens/more/news/NewsScreen';
 import { AboutScreen } from '@/screens/more/settings/AboutScreen';
@@ -22,6 +23,7 @@ export function MoreNavigator(): ReactElement {
       <Stack.Screen name="Settings" component={SettingsScreen} />
       <Stack.Screen name="TrustedKeys" component={TrustedKeysScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
+      <Stack.Screen name="CustomHelp" component={CustomHelpScreen} />
     </Stack.Navigator>
   );
 }

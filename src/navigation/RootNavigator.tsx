@@ -2,6 +2,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+import { TopicDetailScreen } from '@/screens/reference/TopicDetailScreen';
 import { ScriptEditorScreen } from '@/screens/scripts/editor/ScriptEditorScreen';
 import { ServerFormScreen } from '@/screens/servers/form/ServerFormScreen';
 
@@ -18,6 +19,7 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Console" component={ConsoleScreen} />
       <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} getId={({ params }) => params.scriptId} />
       <Stack.Screen name="ServerForm" component={ServerFormScreen} />
+      <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />
     </Stack.Navigator>
   );
 }

@@ -1,12 +1,17 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+/** `anchor` is the id of a heading or a parameter on the page. */
+export type TopicDetailParams = { topicId: string; anchor?: string };
+
 export type ReferenceStackParams = {
   ReferenceHome: undefined;
+  TopicDetail: TopicDetailParams;
 };
 
 export type MoreStackParams = {
   MoreHome: undefined;
+  CustomHelp: undefined;
   CloudAccounts: undefined;
   News: undefined;
   Settings: undefined;
@@ -25,6 +30,7 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Console: { serverId: string };
+  TopicDetail: TopicDetailParams;
   /** `errorPosition` is one-based, and is marked and scrolled to. */
   ScriptEditor: { scriptId: string; errorPosition?: { line: number; column: number } };
   ServerForm: { serverId: string; isDuplicate?: boolean } | undefined;

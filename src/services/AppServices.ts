@@ -3,6 +3,7 @@ import type { ComponentType } from 'react';
 import type { AppConfiguration } from './AppConfiguration';
 import type { CloudProvider } from './cloud/CloudProvider';
 import type { FileService } from './FileService';
+import type { HtmlView } from './HtmlView';
 import type { GatewayPageRegistry, GatewayWebViewProps } from './remote/gateway/GatewayPageRegistry';
 import type { RemoteSession } from './remote/RemoteSession';
 import type { KeyValueStore } from './storage/KeyValueStore';
@@ -38,6 +39,8 @@ export interface AppServices {
   cloudProviders: CloudProvider[];
   createSession: (server: Server) => RemoteSession;
   gateway: { pages: GatewayPageRegistry; WebView: ComponentType<GatewayWebViewProps> };
+  /** Shows a reference page. */
+  HtmlView: HtmlView;
   copyText: (text: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
   /** Asks for biometrics or the passcode. */

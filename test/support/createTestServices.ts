@@ -6,6 +6,7 @@ import { FakeCloudProvider } from '@dev/cloud/FakeCloudProvider';
 
 import { MemoryKeyValueStore } from './MemoryKeyValueStore';
 import { MemorySecretStore } from './MemorySecretStore';
+import { RecordingHtmlView } from './RecordingHtmlView';
 
 export function createReadableFile(name: string, content: Uint8Array | string): ReadableFile {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -63,6 +64,7 @@ export function createTestServices() {
       () => new FakeRemoteSession(),
     ),
     gateway: { pages: new GatewayPageRegistry({ hasPrivateCookieStores: true }), WebView: () => null },
+    HtmlView: RecordingHtmlView,
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
     authenticateUser: jest.fn((): Promise<AuthenticationResult> => Promise.resolve('authenticated')),

@@ -5,9 +5,12 @@ import path from 'node:path';
 import sirv from 'sirv';
 
 import type { DevConfiguration } from '@dev/DevConfiguration';
+import { SAMPLE_DOCS_DIRECTORY } from '@dev/servers/buildDevReference';
 import { listenOnLoopback, LOOPBACK_HOST } from '@dev/servers/listenOnLoopback';
 import { serveDevConfiguration } from '@dev/servers/serveDevConfiguration';
 import { startLocalServers } from '@dev/servers/startLocalServers';
+
+import { buildReference } from '../../scripts/reference/buildReference';
 
 const DEV_DIRECTORY = path.resolve(__dirname, '../../dev');
 export const PREVIEW_DIRECTORY = path.join(DEV_DIRECTORY, 'dist');
@@ -28,6 +31,10 @@ export function exportPreview(): void {
 
 /** Serves the exported preview with local servers of its own. */
 export async function startPreviewServer(): Promise<PreviewServer> {
+  await buildReference({
+    sourceDirectory: SAMPLE_DOCS_DIRECTORY,
+    outputFile: path.join(PREVIEW_DIRECTORY, 'reference/bundle.json'),
+  });
   const localServers = await startLocalServers();
   const configurationJson = JSON.stringify(localServers.configuration);
   const serveFile = sirv(PREVIEW_DIRECTORY, { dev: true });

@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 
 import { CloudAccountsCard } from './cloud/CloudAccountsCard';
+import { CustomHelpCard } from './custom-help/CustomHelpCard';
 import { NewsCard } from './news/NewsCard';
 import { SettingsCards } from './settings/SettingsCards';
 
@@ -17,6 +18,7 @@ export function MoreScreen(): ReactElement {
         <CloudAccountsCard />
         <NewsCard />
         <ListSectionTitle title="On this phone" />
+        <CustomHelpCard />
         <SettingsCards />
       </ScrollContent>
     </Screen>

@@ -14,6 +14,7 @@ import { createDeviceNetworkMonitor } from './createDeviceNetworkMonitor';
 import { deviceFileService } from './deviceFileService';
 import { deviceSecretStore } from './deviceSecretStore';
 import { GatewayWebView } from './GatewayWebView';
+import { NativeHtmlView } from './NativeHtmlView';
 import { playHaptic } from './playHaptic';
 import { requestAuthorization } from './requestAuthorization';
 
@@ -31,6 +32,7 @@ export function createDeviceServices(configuration: AppConfiguration): AppServic
     cloudProviders: createCloudProviders(configuration, { fetch, requestAuthorization }),
     createSession: createSessionFactory({ ...stores, connectStream: connectTcpStream, gatewayBrowser: gatewayPages }),
     gateway: { pages: gatewayPages, WebView: GatewayWebView },
+    HtmlView: NativeHtmlView,
     copyText: async (text) => void (await setStringAsync(text)),
     openWebPage: async (url) => void (await openBrowserAsync(url)),
     authenticateUser,

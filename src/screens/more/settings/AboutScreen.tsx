@@ -12,6 +12,7 @@ import { ScrollContent } from '@/components/ui/ScrollContent';
 import { Sheet } from '@/components/ui/Sheet';
 import { colors, spacing } from '@/constants/theme';
 import { useServices } from '@/contexts/AppContext';
+import { ReferenceSettingsCard } from '@/screens/reference/ReferenceSettingsCard';
 import { formatCount } from '@/utils/formatCount';
 
 import { MoreCard } from '../MoreCard';
@@ -40,6 +41,8 @@ export function AboutScreen(): ReactElement {
             Your data stays on this phone. There is no account, analytics or crash reporting.
           </AppText>
         </View>
+        <ListSectionTitle title="Reference" />
+        <ReferenceSettingsCard />
         <ListSectionTitle title="Licences and credits" />
         <Panel>
           {CREDITS.map(({ title, text }) => (

@@ -87,10 +87,8 @@ function getHeadingText(tokens: Token[], headingIndex: number): string {
 }
 
 function createAnchor(title: string, anchorCounts: Map<string, number>): string {
-  const anchor = title
-    .toLowerCase()
-    .replace(/[^\p{L}\d _-]/gu, '')
-    .replaceAll(' ', '-');
+  const words = title.toLowerCase().replace(/[^\p{L}\d _-]/gu, '');
+  const anchor = words.replaceAll(' ', '-') || 'section';
   const previousCount = anchorCounts.get(anchor) ?? 0;
   anchorCounts.set(anchor, previousCount + 1);
   return previousCount === 0 ? anchor : `${anchor}-${previousCount}`;

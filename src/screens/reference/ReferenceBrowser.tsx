@@ -1,0 +1,83 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { SearchField } from '@/components/ui/SearchField';
+import { SegmentedControl } from '@/components/ui/SegmentedControl';
+import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
+import { spacing } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/useDebouncedValue';
+import { topicEntrySchema, type TopicKind } from '@/services/reference/HelpTopic';
+
+import { NameSearchList } from './NameSearchList';
+import { TextSearchList } from './TextSearchList';
+import { TOPIC_KIND_LABELS } from './topicKinds';
+
+const SEGMENTS = topicEntrySchema.shape.kind.options.map((kind) => ({
+  value: kind,
+  label: TOPIC_KIND_LABELS[kind].segment,
+}));
+
+/** Below this window height, the segments and the search field share a row. */
+const SHORT_WINDOW_HEIGHT = 480;
+
+export function ReferenceBrowser(): ReactElement {
+  const { width, height } = useWindowDimensions();
+  const isShortWindow = height < SHORT_WINDOW_HEIGHT && width > height;
+  const [kind, setKind] = useState<TopicKind>('cmdlet');
+  const [searchText, setSearchText] = useState('');
+  const [isSearchingAllText, setIsSearchingAllText] = useState(false);
+  const isSearching = searchText.trim() !== '';
+  const debouncedTerm = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
+  // Cancel restores the list without waiting for the debounce.
+  const searchTerm = isSearching ? debouncedTerm : '';
+  const searchAllText = useCallback(() => setIsSearchingAllText(true), []);
+
+  function changeKind(nextKind: TopicKind): void {
+    setKind(nextKind);
+    setIsSearchingAllText(false);
+  }
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setIsSearchingAllText(false);
+  }
+
+  return (
+    <>
+      <View style={[styles.controls, isShortWindow && styles.controlsInRow]}>
+        <View style={isShortWindow && styles.fill}>
+          <SegmentedControl
+            label="Kind of topic"
+            segments={SEGMENTS}
+            value={isSearchingAllText ? undefined : kind}
+            onChange={changeKind}
+          />
+        </View>
+        <View style={isShortWindow && styles.fill}>
+          <SearchField
+            placeholder={`Search ${TOPIC_KIND_LABELS[kind].plural}`}
+            value={searchText}
+            onChangeText={changeSearchText}
+          />
+        </View>
+      </View>
+      {isSearchingAllText ? (
+        <TextSearchList searchTerm={searchTerm} />
+      ) : (
+        <NameSearchList
+          key={kind}
+          kind={kind}
+          searchTerm={searchTerm}
+          isSearching={isSearching}
+          onSearchAllText={searchAllText}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: spacing.lg, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  controlsInRow: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+});
