@@ -22,7 +22,8 @@ export function parseHostInput(input: string): HostInputParts {
 
   // An IPv6 address without brackets does not match, and has no port.
   const { bracketedHost, host = authority, port } = AUTHORITY_PATTERN.exec(authority)?.groups ?? {};
-  const parts = { host: bracketedHost ?? host, port, username };
+  // A password after the colon is dropped, because the username is stored outside secure storage.
+  const parts = { host: bracketedHost ?? host, port, username: username?.split(':')[0] };
   if (scheme === undefined) return parts;
   if (scheme.toLowerCase() === 'ssh') return { ...parts, protocol: 'ssh' };
 
