@@ -67,7 +67,7 @@ test('console connection states', async ({ app, page, context }) => {
   await captureScreen(page, 'console-refused');
   await app.pressButton('Re-enter password');
   await captureScreen(page, 'console-prompt-password');
-  await app.pressButton('Cancel');
+  await app.pressButton('Close');
   await context.setOffline(true);
   await captureScreen(page, 'console-offline');
 });

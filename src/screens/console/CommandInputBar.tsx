@@ -14,6 +14,8 @@ const COMMON_SYMBOLS = ['$', '|', '-', '{', '}', "'"];
 const OTHER_SYMBOLS = ['"', '(', ')', '[', ']', '_', '.', '\\', '*', '=', '@', ';', '`'];
 const LINE_HEIGHT = 20;
 const MAX_VISIBLE_LINES = 5;
+/** More than the visible lines can hold. */
+const MAX_MEASURED_LENGTH = 1000;
 
 interface CommandInputBarProps {
   serverId: string;
@@ -30,7 +32,7 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
   const recallCommand = useCommandRecall(serverId);
   const inputRef = useRef<TextInputHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
-  const visibleLineCount = editor.draft.split('\n', MAX_VISIBLE_LINES).length;
+  const isSingleLine = !editor.draft.includes('\n');
 
   function insertText(text: string): void {
     editor.insertText(text);
@@ -46,8 +48,8 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
     const { nativeEvent } = event;
     if (!('shiftKey' in nativeEvent) || nativeEvent.shiftKey) return;
     if (nativeEvent.key === 'Enter') sendDraft();
-    else if (nativeEvent.key === 'ArrowUp' && visibleLineCount === 1) recallCommand(1);
-    else if (nativeEvent.key === 'ArrowDown' && visibleLineCount === 1) recallCommand(-1);
+    else if (nativeEvent.key === 'ArrowUp' && isSingleLine) recallCommand(1);
+    else if (nativeEvent.key === 'ArrowDown' && isSingleLine) recallCommand(-1);
     else return;
     event.preventDefault();
   }
@@ -68,23 +70,29 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
           <AppText variant="code" color="accent" numberOfLines={1} style={styles.prompt}>
             {enteredComputer ? `[${enteredComputer}]>` : 'PS>'}
           </AppText>
-          <AppTextInput
-            ref={inputRef}
-            aria-label="Command"
-            placeholder="Type a command"
-            multiline
-            submitBehavior="submit"
-            enterKeyHint="send"
-            value={editor.draft}
-            selection={editor.requestedSelection}
-            onChangeText={editor.onChangeText}
-            onSelectionChange={(event) => editor.onSelectionChange(event.nativeEvent.selection)}
-            onSubmitEditing={sendDraft}
-            onKeyPress={handleKeyPress}
-            onFocus={() => setIsFocused(true)}
-            onBlur={() => setIsFocused(false)}
-            style={[styles.input, { minHeight: sizes.touchTarget + (visibleLineCount - 1) * LINE_HEIGHT }]}
-          />
+          <View style={styles.inputFrame}>
+            {/* An invisible copy of the text sizes the field. The last character gives a trailing empty line a height. */}
+            <AppText aria-hidden variant="code" style={[styles.inputText, styles.sizer]}>
+              {`${editor.draft.slice(0, MAX_MEASURED_LENGTH)}\u200b`}
+            </AppText>
+            <AppTextInput
+              ref={inputRef}
+              aria-label="Command"
+              placeholder="Type a command"
+              multiline
+              submitBehavior="submit"
+              enterKeyHint="send"
+              value={editor.draft}
+              selection={editor.requestedSelection}
+              onChangeText={editor.onChangeText}
+              onSelectionChange={(event) => editor.onSelectionChange(event.nativeEvent.selection)}
+              onSubmitEditing={sendDraft}
+              onKeyPress={handleKeyPress}
+              onFocus={() => setIsFocused(true)}
+              onBlur={() => setIsFocused(false)}
+              style={[styles.inputText, styles.input]}
+            />
+          </View>
         </View>
         <IconButton
           variant="filled"
@@ -118,14 +126,15 @@ const styles = StyleSheet.create({
   },
   focusedField: { borderColor: applyOpacity(colors.accent, 0.7) },
   prompt: { maxWidth: '40%', paddingTop: spacing.md, fontSize: 14, lineHeight: LINE_HEIGHT },
-  input: {
-    flex: 1,
-    maxHeight: sizes.touchTarget + (MAX_VISIBLE_LINES - 1) * LINE_HEIGHT,
+  inputFrame: { flex: 1, maxHeight: sizes.touchTarget + (MAX_VISIBLE_LINES - 1) * LINE_HEIGHT, overflow: 'hidden' },
+  inputText: {
     paddingVertical: spacing.md,
     paddingLeft: 0,
     paddingRight: spacing.sm,
+    fontSize: 14,
     lineHeight: LINE_HEIGHT,
-    textAlignVertical: 'top',
   },
+  sizer: { opacity: 0 },
+  input: { position: 'absolute', width: '100%', height: '100%', textAlignVertical: 'top' },
   keyRow: { flexDirection: 'row', paddingHorizontal: 6 },
 });

@@ -10,6 +10,8 @@ import type { CommandBlock, OutputKind, OutputLine, SessionOutput } from './Sess
 import { countColumns, findRowEnd, isPrintableAscii, parseRow } from './terminalText';
 
 const BYTES_PER_CODE_UNIT = 2;
+/** The running command's footer exists only in snapshots, after every stored row. */
+const RUNNING_FOOTER_ID = Number.MAX_SAFE_INTEGER;
 
 /** The last row, when no line break has ended it yet. The next text of the same kind replaces it. */
 interface OpenRow {
@@ -103,7 +105,7 @@ export class OutputBuffer {
     if (this.runningBlock) {
       const { id, startedAt } = this.runningBlock;
       blocks.set(id, { ...this.runningBlock });
-      lines.push({ id: Number.MAX_SAFE_INTEGER, kind: 'footer', text: '', blockId: id, at: startedAt });
+      lines.push({ id: RUNNING_FOOTER_ID, kind: 'footer', text: '', blockId: id, at: startedAt });
     }
     return { lines, blocks, progress: [...this.progress.values()], droppedLineCount: this.droppedLineCount };
   }
