@@ -3,6 +3,7 @@ import { getLeadingText, splitAtCommas, type Term } from '../parseTerms';
 import { findLiteralValues, type SecretRange } from './SecretRange';
 
 const OPTION = /^(?:[-\u2013-\u2015]{1,2}|\/)([\w-]+):?$|^(\w+)=$/;
+const OPTION_KINDS = new Set(['parameter', 'word', 'string']);
 const BINDING_OPERATOR = /^(?:\+?=|\?\?=|-[ci]?(?:eq|ne))$/i;
 const JOINING_OPERATOR = /^[,+]$/;
 const TRAILING_NAME = /([\w-]+)['"\u2018-\u201E\]}]*$/;
@@ -29,12 +30,15 @@ export function getTrailingName(source: string, { start, end }: Pick<Term, 'star
 
 function findOptionSecrets(source: string, terms: Term[], index: number): SecretRange[] {
   const term = terms[index];
-  if ((term?.kind !== 'parameter' && term?.kind !== 'word') || term.lexemes.length > 1) return [];
-  const option = getLeadingText(source, term);
+  if (!term || !OPTION_KINDS.has(term.kind) || term.lexemes.length > 1) return [];
+  const text = getLeadingText(source, term);
+  const option = term.kind === 'string' ? text.slice(1, -1) : text;
   const match = OPTION.exec(option);
   if (!match || !isSecretName(match[1] ?? match[2] ?? '')) return [];
   const label = option.replace(/[:=]$/, '');
   const value = terms[index + 1];
+  // An option inside a list, as in `-ArgumentList '--token', 'a'`.
+  if (getLeadingText(source, value) === ',') return findLiteralValues(source, terms[index + 2], label);
   // After a colon, even a word that starts with a dash is the value.
   if (value?.kind === 'parameter' && value.start === term.end) {
     return findLiteralValues(source, { ...value, kind: 'word' }, label);
