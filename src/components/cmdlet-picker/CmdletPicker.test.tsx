@@ -29,7 +29,12 @@ function PickerHost({ onInsert }: { onInsert: (command: string) => void }) {
   return (
     <>
       <Button label="Open" onPress={() => setIsVisible(true)} />
-      <CmdletPicker isVisible={isVisible} serverId={SERVER.id} onInsert={onInsert} onClose={() => setIsVisible(false)} />
+      <CmdletPicker
+        isVisible={isVisible}
+        serverId={SERVER.id}
+        onInsert={onInsert}
+        onClose={() => setIsVisible(false)}
+      />
     </>
   );
 }
