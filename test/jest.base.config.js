@@ -18,6 +18,7 @@ const TRANSFORMED_PACKAGES = [
   'react-native',
   'standard-navigation',
   'uuid',
+  'yaml',
   'yocto-queue',
 ];
 

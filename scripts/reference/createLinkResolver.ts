@@ -3,11 +3,9 @@ import path from 'node:path';
 import type { LinkResolver } from '@/services/reference/page/MarkdownDocument';
 import { createTopicHref, isWebUrl } from '@/services/reference/page/pageLinks';
 
-import type { DocsPage } from './readDocsPages';
+import { MODULES_URL, type DocsPage } from './readDocsPages';
 
 type LinkingPage = Pick<DocsPage, 'name' | 'relativePath'>;
-
-const LEARN_ORIGIN = 'https://learn.microsoft.com';
 
 /** `topicNames` maps the lower-case name of each page's file to its topic's name. Other targets open on the web. */
 export function createLinkResolver(page: LinkingPage, topicNames: ReadonlyMap<string, string>): LinkResolver {
@@ -31,12 +29,9 @@ function resolveWebUrl(page: LinkingPage, target: string): URL {
     const identifier = decodeURIComponent(target.slice('xref:'.length)).toLowerCase();
     const [, moduleName, commandName] = /^([\w.]+)\.(\w+-\w+.*)$/.exec(identifier) ?? [];
     const apiName = identifier.replace(/[*(].*/, '').replace(/`(\d)/, '-$1');
-    return new URL(
-      moduleName ? `/powershell/module/${moduleName}/${commandName}` : `/dotnet/api/${apiName}`,
-      LEARN_ORIGIN,
-    );
+    return new URL(moduleName ? `${moduleName}/${commandName}` : `/dotnet/api/${apiName}`, MODULES_URL);
   }
-  const pageUrl = `${LEARN_ORIGIN}/powershell/module/${path.posix.dirname(page.relativePath)}/`;
+  const pageUrl = `${MODULES_URL}${path.posix.dirname(page.relativePath)}/`;
   if (/^[a-z]+:|^\//i.test(target)) return new URL(target, pageUrl);
   const url = new URL(target, pageUrl);
   url.pathname = url.pathname.replace(/\.md$/, '').toLowerCase();

@@ -1,9 +1,6 @@
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, rename, rm } from 'node:fs/promises';
+import { mkdir, mkdtemp, rename, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { Readable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
-import type { ReadableStream } from 'node:stream/web';
 
 import { extract } from 'tar';
 
@@ -25,11 +22,19 @@ export async function downloadDocs({
   const temporaryDirectory = await mkdtemp(path.join(cacheDirectory, 'download-'));
   try {
     const response = await fetch(archiveUrl, { signal: AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS) });
-    if (!response.ok || !response.body) throw new Error(`Response has status ${response.status}`);
-    await pipeline(
-      Readable.fromWeb(response.body as ReadableStream),
-      extract({ cwd: temporaryDirectory, strip: 1, strict: true, filter: isReferencePage }),
-    );
+    if (!response.ok) throw new Error(`Response has status ${response.status}`);
+    const archiveFile = path.join(temporaryDirectory, 'archive.tar.gz');
+    await writeFile(archiveFile, Buffer.from(await response.arrayBuffer()));
+    // An asynchronous extraction keeps writing after it has failed, which defeats the clean-up below.
+    extract({
+      file: archiveFile,
+      cwd: temporaryDirectory,
+      sync: true,
+      strip: 1,
+      strict: true,
+      filter: isReferencePage,
+    });
+    await rm(archiveFile);
     await rename(temporaryDirectory, sourceDirectory);
     return sourceDirectory;
   } catch (cause) {

@@ -8,6 +8,8 @@ import { decodeText } from '@/utils/decodeText';
 export const CURRENT_VERSION = '7.6';
 export const LEGACY_VERSION = '5.1';
 
+export const MODULES_URL = 'https://learn.microsoft.com/powershell/module/';
+
 export interface DocsPage {
   kind: Exclude<TopicKind, 'alias'>;
   /** The topic's name. A provider's is `Registry`, although its file is `about_Registry_Provider.md`. */
@@ -51,14 +53,14 @@ async function readVersionPages(directory: string): Promise<DocsPage[]> {
   const filePaths = (await readdir(directory, { recursive: true })).filter((filePath) => filePath.endsWith('.md'));
   for (const filePath of filePaths.sort()) {
     const text = decodeText(await readFile(path.join(directory, filePath))).text.replaceAll('\r\n', '\n');
-    const page = parsePage(filePath.replaceAll(path.sep, '/'), text);
+    const page = parsePage(path.basename(directory), filePath.replaceAll(path.sep, '/'), text);
     if (page) pages.push(page);
   }
   return pages;
 }
 
 /** Returns `null` for a module's table of contents. */
-function parsePage(relativePath: string, text: string): DocsPage | null {
+function parsePage(version: string, relativePath: string, text: string): DocsPage | null {
   const fileName = path.basename(relativePath, '.md');
   const isAboutFile = /^about_/i.test(fileName);
   if (!isAboutFile && !/^## SYNOPSIS/m.test(text)) return null;
@@ -75,8 +77,10 @@ function parsePage(relativePath: string, text: string): DocsPage | null {
     module: relativePath.split('/')[0] ?? '',
     aliases: [...aliasLines.matchAll(/- ["']?([^\s"']+)/g)].flatMap((match) => match[1] ?? []),
     legacyAliases: [],
-    // The query's second parameter tracks clicks that come from Get-Help.
-    sourceUrl: /^(?:online version|HelpUri): *(https:[^\s&]+)/m.exec(frontMatter)?.[1],
+    // Only a published page has this field. Its value can be empty, and otherwise carries a tracking parameter.
+    sourceUrl: /^(?:online version|HelpUri):/m.test(frontMatter)
+      ? `${MODULES_URL}${relativePath.replace(/\.md$/, '').toLowerCase()}?view=powershell-${version}`
+      : undefined,
     updatedOn: year && `${year}-${month}-${day}`,
     // Resume-Job.md has a link whose opening bracket is missing.
     markdown: text.slice(header.length).replace(/(?<=see\n)about_[\w-]+\]\(/g, '[$&'),

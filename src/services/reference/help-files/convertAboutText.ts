@@ -22,10 +22,14 @@ export function convertAboutText(name: string, text: string): HelpTopic {
     kind: 'about',
     source: 'custom',
     name,
-    synopsis: extractText(synopsisSection?.html ?? /<p>[\s\S]*?<\/p>/.exec(sections[0]?.html ?? '')?.[0] ?? ''),
+    synopsis: extractText(synopsisSection?.html ?? findOpeningText(sections[0]?.html ?? '')),
     sections,
     links: allSections.flatMap(({ links }) => links),
   });
+}
+
+function findOpeningText(html: string): string {
+  return (/<p>[\s\S]*?<\/p>/.exec(html) ?? /<h\d.*/.exec(html))?.[0] ?? '';
 }
 
 function isSeeAlso(title: string): boolean {
