@@ -3,7 +3,7 @@ import path from 'node:path';
 import { measureTokenAgreement } from './measureTokenAgreement';
 import { readDocumentationExamples } from './readDocumentationExamples';
 
-const docsDirectory = process.env.POWERSHELL_DOCS_DIRECTORY;
+const docsDirectory = process.env.POWERSHELL_DOCS_DIRECTORY as string | undefined;
 if (!docsDirectory) throw new Error('POWERSHELL_DOCS_DIRECTORY must name a checkout of MicrosoftDocs/PowerShell-Docs');
 
 describe("tokenizeSource against PowerShell's parser, on the examples of the 7.6 docs", () => {

@@ -9,6 +9,7 @@ import { FakeRemoteSession } from '@dev/FakeRemoteSession';
 import { createServer } from '@test/support/createServer';
 import { saveServer } from '@test/support/createSessionFixture';
 import { createTestServices, type TestServices } from '@test/support/createTestServices';
+import { createServicesWithBundle } from '@test/support/reference/sampleBundle';
 import { renderWithProviders } from '@test/support/renderApp';
 import { pressButton } from '@test/support/renderConsole';
 
@@ -122,6 +123,15 @@ describe('CmdletPicker', () => {
     await pressButton('Open');
 
     expect(await screen.findByLabelText('Name value')).toHaveDisplayValue('spooler');
+  });
+
+  it('offers a help page once the reference has been downloaded from the picker', async () => {
+    const { services } = await renderPicker();
+    services.fetch.mockImplementation((await createServicesWithBundle()).fetch);
+    await pressButton('Download');
+    await chooseCmdlet('Get-Service');
+
+    expect(await screen.findByLabelText('Open help page')).toBeOnTheScreen();
   });
 
   it('says when no cmdlet matches', async () => {
