@@ -5,6 +5,8 @@ import { useStore } from 'zustand';
 
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
+import { formatServerAddress } from '@/services/servers/formatServerAddress';
+import { filterServers } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
 
@@ -41,9 +43,7 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
   const isLongList = servers.length > MAX_SHORT_LIST_LENGTH;
 
   const items = useMemo(() => {
-    const term = searchText.trim().toLowerCase();
-    return servers
-      .filter(({ name, host, group = '' }) => `${name}\n${host}\n${group}`.toLowerCase().includes(term))
+    return filterServers(servers, searchText)
       .map((server) => ({ server, isConnected: isSessionOpen(sessions[server.id]?.state ?? 'idle') }))
       .sort(
         (first, second) =>
@@ -64,7 +64,7 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
         onPress={() => closeWithAction(() => onSelect(server))}
       >
         <AppText variant="codeSmall" color="textSecondary" numberOfLines={1}>
-          {server.username}@{server.host}
+          {formatServerAddress(server)}
         </AppText>
       </ListCard>
     );

@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
 
+import { CmdletPicker } from '@/components/cmdlet-picker/CmdletPicker';
 import { useScriptRunner } from '@/components/script-run/useScriptRunner';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -66,7 +67,7 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
   const scriptRunner = useScriptRunner();
   const { pageId, presentation } = useGatewayPage(server.id);
   const blockMenu = useSheetTarget<CommandBlock>();
-  const [openSheet, setOpenSheet] = useState<'history' | 'disconnect' | null>(null);
+  const [openSheet, setOpenSheet] = useState<'cmdlets' | 'history' | 'disconnect' | null>(null);
 
   const isCompact = isKeyboardVisible || height < MIN_FULL_TOOLBAR_HEIGHT;
   const isPageShown = pageId !== null && presentation !== 'hidden';
@@ -90,7 +91,9 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
       state={session.state}
       canRun={canRun}
       hasStop={presentation !== 'console'}
+      hasDisconnect={!isKeyboardVisible}
       isCompact={isCompact && !isPageShown}
+      onOpenCmdlets={() => setOpenSheet('cmdlets')}
       onOpenHistory={() => setOpenSheet('history')}
       onChooseScript={() => scriptRunner.chooseScript(server.id)}
       onDisconnect={isRunning ? () => setOpenSheet('disconnect') : disconnect}
@@ -143,6 +146,12 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
         <OutputPane serverId={server.id} session={session} search={search} onOpenBlockMenu={blockMenu.open} />
       )}
 
+      <CmdletPicker
+        isVisible={openSheet === 'cmdlets'}
+        serverId={server.id}
+        onInsert={(command) => sessions.getState().insertDraft(server.id, command)}
+        onClose={closeSheet}
+      />
       <HistorySheet
         isVisible={openSheet === 'history'}
         server={server}

@@ -11,18 +11,22 @@ interface ConsoleToolbarProps {
   canRun: boolean;
   /** False when a gateway's own page, with its own Cancel, is the console. */
   hasStop: boolean;
+  /** False above the keyboard, where the symbol keys need the room. */
+  hasDisconnect: boolean;
   isCompact: boolean;
+  onOpenCmdlets: () => void;
   onOpenHistory: () => void;
   onChooseScript: () => void;
   onDisconnect: () => void;
 }
 
 export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
-  const { serverId, state, canRun, hasStop, isCompact } = props;
+  const { serverId, state, canRun, hasStop, hasDisconnect, isCompact } = props;
   const { sessions } = useStores();
   const isRunning = state === 'running';
 
   const items: ToolbarItem[] = [
+    { label: 'Cmdlet', icon: 'puzzle-outline', onPress: props.onOpenCmdlets },
     { label: 'History', icon: 'history', onPress: props.onOpenHistory },
     { label: 'Script', icon: 'script-text-outline', isDisabled: !canRun, onPress: props.onChooseScript },
     {
@@ -39,5 +43,8 @@ export function ConsoleToolbar(props: ConsoleToolbarProps): ReactElement {
       onPress: props.onDisconnect,
     },
   ];
-  return <Toolbar items={items.filter(({ label }) => hasStop || label !== 'Stop')} isCompact={isCompact} />;
+  const visibleItems = items.filter(
+    ({ label }) => (hasStop || label !== 'Stop') && (hasDisconnect || label !== 'Disconnect'),
+  );
+  return <Toolbar items={visibleItems} isCompact={isCompact} />;
 }
