@@ -28,6 +28,8 @@ interface ScriptRunSheetProps {
   body: string;
   /** Completes "Run on", such as `DC01` or `12 servers`. */
   targetLabel: string;
+  /** The web gateway asks for a secure string itself, so the form has no input for one. */
+  defersSecrets?: boolean;
   /** Read once, so give the sheet a new `key` for each run. */
   initialParameters?: ScriptRun['parameters'];
   onClose: () => void;
@@ -51,10 +53,10 @@ export function isRunSheetRequired(body: string): boolean {
 
 /** The last step before a script runs: its `param()` block as a form, and its commands that change the server. */
 export function ScriptRunSheet(props: ScriptRunSheetProps): ReactElement {
-  const { isVisible, name, body, targetLabel, initialParameters, onClose, onRun } = props;
+  const { isVisible, name, body, targetLabel, defersSecrets, initialParameters, onClose, onRun } = props;
   const metadata = useMemo(() => parseParamBlock(body), [body]);
   const warning = useMemo(() => getRunWarning(body), [body]);
-  const form = useParameterForm(metadata ?? NO_PARAMETERS, initialParameters);
+  const form = useParameterForm(metadata ?? NO_PARAMETERS, initialParameters, defersSecrets ? 'commandLine' : 'script');
   const { closeWithAction, onHidden } = useActionAfterClose(onClose);
 
   function submitForm(): void {

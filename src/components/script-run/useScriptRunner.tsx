@@ -85,6 +85,7 @@ export function useScriptRunner(): ScriptRunner {
   const pickerSource = serverPicker.target;
   const knownServerId = scriptPicker.target;
   const pendingRun = runSheet.target;
+  const targetServer = servers.getState().servers.find(({ id }) => id === pendingRun?.serverId);
   const sheets = (
     <>
       {pickerSource && (
@@ -108,7 +109,8 @@ export function useScriptRunner(): ScriptRunner {
           isVisible={runSheet.isVisible}
           name={pendingRun.source.name}
           body={pendingRun.source.body}
-          targetLabel={servers.getState().servers.find(({ id }) => id === pendingRun.serverId)?.name ?? 'the server'}
+          targetLabel={targetServer?.name ?? 'the server'}
+          defersSecrets={targetServer?.protocol === 'web'}
           initialParameters={pendingRun.initialParameters}
           onClose={runSheet.close}
           onRun={(parameters) => void runOnServer(pendingRun.source, pendingRun.serverId, parameters)}
