@@ -78,7 +78,7 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
       case 'help':
         if (!status?.commandName) return showToast('Put the cursor on a cmdlet first.', 'info');
         hideKeyboard();
-        return;
+        return navigation.navigate('TopicDetail', { topicId: status.commandName.toLowerCase() });
       case 'reportTooLarge':
         playHaptic('error');
         return showToast(`Not added: a script can be ${formatByteCount(MAX_SCRIPT_BYTES)} at most.`, 'error');
