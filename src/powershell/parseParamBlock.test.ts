@@ -16,6 +16,12 @@ describe('parseParamBlock', () => {
     expect(getFirstParameter(source)?.name).toBe('Name');
   });
 
+  it('reads a block that holds 100 KB of comments', () => {
+    const source = `param($First,\n${'# A comment\n'.repeat(9000)}$Last)\nGet-Date`;
+
+    expect(parseParamBlock(source)?.parameters.map(({ name }) => name)).toEqual(['First', 'Last']);
+  });
+
   it('reads names and types', () => {
     const source = 'param([string[]]$A, [switch] $B, # note\n [Security.SecureString]\n${C d}, $E)';
 

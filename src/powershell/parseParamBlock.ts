@@ -2,7 +2,17 @@ import { ALL_PARAMETER_SETS, type CommandMetadata, type CommandParameter, type P
 import { type Attribute, getValueText, isFlagSet, parseAttribute } from './parseAttribute';
 import { parseCommentHelp } from './parseCommentHelp';
 import { getLeadingText, parseTerms, splitAtCommas, type Term, type TermGroup } from './parseTerms';
+import type { Lexeme } from './tokenizer/Lexeme';
 import { scanLexemes } from './tokenizer/scanLexemes';
+
+const INITIAL_HEADER_LENGTH = 32_768;
+
+interface ScriptHeader {
+  lexemes: Lexeme[];
+  terms: Term[];
+  /** The index of the first term after the attributes, which is where `param` must be. */
+  keywordIndex: number;
+}
 
 interface ParameterDeclaration {
   parameter: CommandParameter;
@@ -12,9 +22,7 @@ interface ParameterDeclaration {
 
 /** Returns the parameters of the script's own `param()` block, or `null` if it has none. Nothing is evaluated. */
 export function parseParamBlock(source: string): CommandMetadata | null {
-  const { lexemes } = scanLexemes(source);
-  const terms = removeUsingStatements(source, parseTerms(source, lexemes)[0]?.terms ?? []);
-  const keywordIndex = terms.findIndex((term) => source[term.start] !== '[');
+  const { lexemes, terms, keywordIndex } = scanHeader(source, INITIAL_HEADER_LENGTH);
   const block = terms[keywordIndex + 1]?.groups[0];
   if (!isKeyword(source, terms[keywordIndex], 'param') || block?.opener !== '(') return null;
 
@@ -29,6 +37,16 @@ export function parseParamBlock(source: string): CommandMetadata | null {
     supportsShouldProcess: isFlagSet(cmdletBinding, 'supportsshouldprocess'),
     supportsCommonParameters: cmdletBinding !== undefined || declarations.some(({ bindings }) => bindings.length > 0),
   };
+}
+
+/** Scans a growing prefix until it reaches past the `param()` block, so the body of a large script costs nothing. */
+function scanHeader(source: string, length: number): ScriptHeader {
+  const prefix = source.slice(0, length);
+  const { lexemes } = scanLexemes(prefix);
+  const terms = removeUsingStatements(prefix, parseTerms(prefix, lexemes)[0]?.terms ?? []);
+  const keywordIndex = terms.findIndex((term) => source[term.start] !== '[');
+  const isComplete = length >= source.length || (keywordIndex !== -1 && terms[keywordIndex + 2] !== undefined);
+  return isComplete ? { lexemes, terms, keywordIndex } : scanHeader(source, length * 8);
 }
 
 /** Also removes the separators. */
