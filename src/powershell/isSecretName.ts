@@ -5,7 +5,7 @@ const SECRET_WORD =
 const SECRET_NAME = new RegExp(`(?:${SECRET_WORD})(?:_?(?:plain|clear)?_?(?:text|value|string|hash)?)\\d*$`, 'i');
 const SHORT_SECRET_NAME = /(?:^|_)(?:pin|pat|otp|pas)$/i;
 const CAMEL_CASE_SHORT_SECRET_NAME = /[a-z](?:Pin|PIN|PAT)$/;
-const UNRELATED_NAME = /(?:by|com|sur)pass$|^no_?pass/i;
+const UNRELATED_NAME = /(?:by|com|sur)pass$|^no_?pass|publickeytoken$/i;
 /** Only the end of a name matters, and a bound keeps the patterns linear. */
 const EXAMINED_SUFFIX_LENGTH = 64;
 

@@ -86,6 +86,7 @@ describe('maskSecrets', () => {
     'Set-ADUser nina -PasswordNeverExpires 1',
     'pwsh -ExecutionPolicy Bypass -File a.ps1',
     'Get-Content secret.txt | ConvertTo-SecureString',
+    '@{ Authorization = "Bearer $token" }',
     'net user nina',
     '"Password=" + $password',
     'net user nina * /add',

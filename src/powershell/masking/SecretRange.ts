@@ -11,10 +11,12 @@ export interface SecretRange {
   isInComment?: boolean;
 }
 
+const SCHEME_WITHOUT_LITERAL = /^(?:"(?:Bearer|Basic) (?:\$[\w:]+|\$\(\$[\w:.]+\))?"|'(?:Bearer|Basic) ')$/i;
+
 /** Returns the literals in the value `term`. A variable or a command's result has none. */
 export function findLiteralValues(source: string, term: Term | undefined, label: string): SecretRange[] {
   if (term === undefined) return [];
-  if (isLiteral(term)) return [{ start: term.start, end: term.end, label, encodeValue: quoteString }];
+  if (isLiteral(source, term)) return [{ start: term.start, end: term.end, label, encodeValue: quoteString }];
   if (term.kind !== 'open') return [];
 
   // A cast such as `[string]'abc'`, or an expression such as `('ab' + 'c')`.
@@ -28,18 +30,18 @@ export function findLiteralValues(source: string, term: Term | undefined, label:
   return splitPipelineElements(source, group.terms)
     .filter((element) => !element.some(({ kind }) => kind === 'command' || kind === 'keyword'))
     .flat()
-    .filter((operand) => isLiteral(operand))
+    .filter((operand) => isLiteral(source, operand))
     .map(({ start, end }) => ({ start, end, label, encodeValue: quoteString }));
 }
 
-function isLiteral(term: Term): boolean {
+function isLiteral(source: string, term: Term): boolean {
   switch (term.kind) {
     case 'word':
     case 'number':
       return true;
     case 'string':
       // A password in double quotes can contain `$`, so only a string that is one whole expansion is exempt.
-      return !isQuotedExpansion(term);
+      return !isQuotedExpansion(term) && !SCHEME_WITHOUT_LITERAL.test(source.slice(term.start, term.end));
     case 'variable':
       return term.lexemes.some(({ kind }) => kind === 'word');
     default:
