@@ -95,7 +95,7 @@ export function Sheet(props: SheetProps): ReactElement {
             {header ?? (
               <View style={styles.header}>
                 {icon && <IconTile icon={icon} color={iconColor} />}
-                <AppText role="heading" variant="title" numberOfLines={3} style={styles.fill}>
+                <AppText role="heading" variant="title" numberOfLines={3} style={styles.title}>
                   {title}
                 </AppText>
                 {headerAction}
@@ -132,6 +132,7 @@ const styles = StyleSheet.create({
     borderTopColor: colors.accent,
   },
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   handleArea: { height: spacing.xl, alignItems: 'center', justifyContent: 'center' },
   handle: { width: 36, height: 4, borderRadius: 2, backgroundColor: colors.textMuted, opacity: 0.5 },
   header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingHorizontal: spacing.lg },

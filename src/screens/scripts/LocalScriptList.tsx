@@ -1,5 +1,6 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { type ReactElement, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -34,6 +35,8 @@ function createSection(title: string, scripts: Script[]): Row[] {
 export function LocalScriptList({ onCreate, onImport, ...cardActions }: LocalScriptListProps): ReactElement {
   const { scripts, loadStatus, loadScripts } = useStore(useStores().scripts);
   const [searchText, setSearchText] = useState('');
+  const [now, setNow] = useState(() => new Date());
+  useFocusEffect(useCallback(() => setNow(new Date()), []));
   const debouncedText = useDebouncedValue(searchText, SEARCH_DEBOUNCE_MS);
   const rows = useMemo(() => {
     const matches = filterScripts(scripts, debouncedText);
@@ -88,7 +91,7 @@ export function LocalScriptList({ onCreate, onImport, ...cardActions }: LocalScr
           keyExtractor={(row) => ('id' in row ? row.id : row.title)}
           getItemType={(row) => ('id' in row ? 'script' : 'title')}
           renderItem={({ item }) =>
-            'id' in item ? <ScriptCard script={item} {...cardActions} /> : <ListSectionTitle {...item} />
+            'id' in item ? <ScriptCard script={item} now={now} {...cardActions} /> : <ListSectionTitle {...item} />
           }
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"

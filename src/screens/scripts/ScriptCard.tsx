@@ -15,13 +15,15 @@ import { CloudLinkChips } from './cloud/CloudLinkChips';
 
 interface ScriptCardProps {
   script: Script;
+  /** The time that the modified time is shown relative to. */
+  now: Date;
   onOpen: (script: Script) => void;
   onOpenMenu: (script: Script) => void;
   onRun: (script: Script) => void;
 }
 
 export const ScriptCard = memo(function ScriptCard(props: ScriptCardProps): ReactElement {
-  const { script, onOpen, onOpenMenu, onRun } = props;
+  const { script, now, onOpen, onOpenMenu, onRun } = props;
   const isRunnable = isRunnableScriptName(script.name);
   return (
     <View style={styles.item}>
@@ -45,7 +47,7 @@ export const ScriptCard = memo(function ScriptCard(props: ScriptCardProps): Reac
         <View style={styles.details}>
           <CloudLinkChips script={script} />
           <AppText variant="secondary" color="textMuted">
-            {formatRecentTime(script.updatedAt)} · {formatByteCount(script.byteCount)}
+            {formatRecentTime(script.updatedAt, now)} · {formatByteCount(script.byteCount)}
           </AppText>
         </View>
       </ListCard>

@@ -1,5 +1,6 @@
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
+import { ScrollView } from 'react-native';
 
 import { HighlightedCode } from '@/components/HighlightedCode';
 import { AppText } from '@/components/ui/AppText';
@@ -41,9 +42,11 @@ export function DraftOffer({ header, draft, onAnswer }: DraftOfferProps): ReactE
         />
         <ListSectionTitle title={draft.text.length > PREVIEW_LENGTH ? 'Start of your draft' : 'Your draft'} />
         <Panel>
-          <AppText variant="codeSmall">
-            <HighlightedCode source={draft.text.slice(0, PREVIEW_LENGTH).trimEnd()} />
-          </AppText>
+          <ScrollView horizontal tabIndex={0}>
+            <AppText variant="codeSmall">
+              <HighlightedCode source={draft.text.slice(0, PREVIEW_LENGTH).trimEnd()} />
+            </AppText>
+          </ScrollView>
         </Panel>
       </ScrollContent>
     </Screen>

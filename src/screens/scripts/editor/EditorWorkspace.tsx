@@ -2,6 +2,7 @@ import { useNavigation, useRoute } from '@react-navigation/native';
 import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 
+import { CmdletPicker } from '@/components/cmdlet-picker/CmdletPicker';
 import { useScriptRunner } from '@/components/script-run/useScriptRunner';
 import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
@@ -148,6 +149,11 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
         onRequest={handleRequest}
         onConvertToUtf8={() => save.saveWithFeedback(DEFAULT_SCRIPT_ENCODING)}
         onClose={() => setOpenSheet(null)}
+      />
+      <CmdletPicker
+        isVisible={openSheet === 'cmdletPicker'}
+        onClose={() => setOpenSheet(null)}
+        onInsert={(text) => runCommand({ type: 'insertText', text })}
       />
       {save.sheets}
       {scriptMenu.sheets}

@@ -58,7 +58,7 @@ it('converts to UTF-8 on request when the code page cannot store the text', asyn
 
   await pressButton('Save as UTF-8');
 
-  await screen.findByText('Saved A.ps1');
+  await screen.findByText('Saved');
   expect((await readScript()).script.encoding).toEqual({ name: 'utf-8', hasByteOrderMark: true });
 });
 

@@ -22,7 +22,7 @@ interface EditorSave {
 export function useEditorSave(editor: EditorStore, script: Script, hideKeyboard: () => void): EditorSave {
   const navigation = useNavigation();
   const { playHaptic } = useServices();
-  const { showToast, showError } = useStores().toast.getState();
+  const { showError } = useStores().toast.getState();
   const isModified = useStore(editor, (state) => state.isModified);
   const leaveSheet = useSheetTarget<NavigationAction>();
   const encodingSheet = useSheetTarget<UnencodableTextError>();
@@ -45,11 +45,8 @@ export function useEditorSave(editor: EditorStore, script: Script, hideKeyboard:
   }
 
   function saveWithFeedback(encoding?: ScriptEncoding): void {
-    void saveChanges(encoding).then((isSaved) => {
-      if (!isSaved) return;
-      playHaptic('success');
-      showToast(`Saved ${script.name}`);
-    });
+    // The header says Saved. A toast would cover the first lines of the script.
+    void saveChanges(encoding).then((isSaved) => isSaved && playHaptic('success'));
   }
 
   function leaveEditor(): void {
