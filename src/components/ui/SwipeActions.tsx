@@ -1,5 +1,5 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { applyOpacity, colors, radii, spacing } from '@/constants/theme';
@@ -12,7 +12,8 @@ import { Touchable } from './Touchable';
 interface SwipeActionsProps {
   /** Offer the same actions in a long-press menu, for users who cannot swipe. */
   actions: MenuItem[];
-  children: ReactNode;
+  /** While `isOpen`, a press on the row closes the actions, so the row must ignore it. */
+  children: (isOpen: boolean) => ReactNode;
 }
 
 export function SwipeActions({ actions, children }: SwipeActionsProps): ReactElement {
@@ -53,9 +54,7 @@ export function SwipeActions({ actions, children }: SwipeActionsProps): ReactEle
       onSwipeableOpenStartDrag={() => setIsOpen(true)}
       onSwipeableClose={() => setIsOpen(false)}
     >
-      {children}
-      {/* While the actions show, a press on the row closes them and does not open the row. */}
-      {isOpen && <Pressable aria-hidden tabIndex={-1} style={StyleSheet.absoluteFill} />}
+      {children(isOpen)}
     </Swipeable>
   );
 }

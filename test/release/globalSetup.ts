@@ -1,0 +1,1 @@
+export { exportRelease as default } from './exportRelease';

@@ -1,0 +1,82 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+import { AndroidConfig } from 'expo/config-plugins';
+
+import { MAX_STORAGE_BYTES } from '@/constants/limits';
+
+const PROJECT_ROOT = path.resolve(__dirname, '../..');
+const projectDirectory = mkdtempSync(path.join(tmpdir(), 'poshdeck-prebuild-'));
+
+function readGeneratedFile(relativePath: string) {
+  return readFileSync(path.join(projectDirectory, relativePath), 'utf8');
+}
+
+function readInfoPlist() {
+  return readGeneratedFile('ios/Poshdeck/Info.plist').replace(/>\s+</g, '><');
+}
+
+async function readAndroidManifest() {
+  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+  return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
+}
+
+// Prebuild edits package.json, so it runs on a copy.
+beforeAll(() => {
+  for (const name of ['app.config.ts', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(PROJECT_ROOT, name), path.join(projectDirectory, name), { recursive: true });
+  }
+  symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(projectDirectory, 'node_modules'));
+  execFileSync(process.execPath, [path.join(PROJECT_ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], { cwd: projectDirectory });
+}, 600_000);
+
+afterAll(() => rmSync(projectDirectory, { recursive: true }));
+
+describe('Info.plist', () => {
+  it.each(['UIFileSharingEnabled', 'LSSupportsOpeningDocumentsInPlace'])('sets %s for custom help files', (key) => {
+    expect(readInfoPlist()).toContain(`<key>${key}</key><true/>`);
+  });
+
+  it('explains Face ID and the local network in the app’s words, and asks for nothing else', () => {
+    const descriptions = [...readInfoPlist().matchAll(/<key>(\w+UsageDescription)<\/key><string>(\w+)/g)];
+
+    expect(Object.fromEntries(descriptions.map(([, key, firstWord]) => [key, firstWord]))).toEqual({
+      NSFaceIDUsageDescription: 'Poshdeck',
+      NSLocalNetworkUsageDescription: 'Poshdeck',
+    });
+  });
+
+  it('registers the URL scheme', () => {
+    expect(readInfoPlist()).toContain('<string>poshdeck</string>');
+  });
+
+  it('allows no unencrypted HTTP to the internet', () => {
+    expect(readInfoPlist()).toContain('<key>NSAllowsArbitraryLoads</key><false/>');
+  });
+});
+
+describe('Android project', () => {
+  it('requests only the permissions that the app uses', async () => {
+    const permissions = ((await readAndroidManifest())['uses-permission'] ?? []).filter(({ $ }) => $['tools:node'] !== 'remove');
+
+    expect(permissions.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+  });
+
+  it('turns off cloud backup', async () => {
+    expect((await readAndroidManifest()).application?.[0]?.$['android:allowBackup']).toBe('false');
+  });
+
+  it('excludes secure storage from device transfer', async () => {
+    expect((await readAndroidManifest()).application?.[0]?.$).toMatchObject({ 'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules' });
+  });
+
+  it('raises the AsyncStorage size to MAX_STORAGE_BYTES', () => {
+    expect(readGeneratedFile('android/gradle.properties')).toContain(`AsyncStorage_db_size_in_MB=${MAX_STORAGE_BYTES / 2 ** 20}`);
+  });
+
+  it('hides the app switcher’s picture', () => {
+    expect(readGeneratedFile('android/app/src/main/java/app/poshdeck/MainActivity.kt')).toContain('setRecentsScreenshotEnabled(false)');
+  });
+});
