@@ -3,11 +3,11 @@ const baseConfig = require('./jest.base.config');
 process.env.POWERSHELL_TELEMETRY_OPTOUT = '1';
 process.env.POWERSHELL_UPDATECHECK = 'Off';
 
-/** Suites that run in plain Node: integration, corpus, fuzz and release. */
+/** Suites that run in plain Node: integration, corpus and fuzz. */
 module.exports = {
   ...baseConfig,
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/test/{integration,corpus,fuzz,release}/**/*.test.ts'],
+  testMatch: ['<rootDir>/test/{integration,corpus,fuzz}/**/*.test.ts'],
   testTimeout: 60_000,
   transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
 };

@@ -29,7 +29,9 @@ beforeAll(() => {
     cpSync(path.join(PROJECT_ROOT, name), path.join(projectDirectory, name), { recursive: true });
   }
   symlinkSync(path.join(PROJECT_ROOT, 'node_modules'), path.join(projectDirectory, 'node_modules'));
-  execFileSync(process.execPath, [path.join(PROJECT_ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], { cwd: projectDirectory });
+  execFileSync(process.execPath, [path.join(PROJECT_ROOT, 'node_modules/expo/bin/cli'), 'prebuild', '--no-install'], {
+    cwd: projectDirectory,
+  });
 }, 600_000);
 
 afterAll(() => rmSync(projectDirectory, { recursive: true }));
@@ -59,9 +61,16 @@ describe('Info.plist', () => {
 
 describe('Android project', () => {
   it('requests only the permissions that the app uses', async () => {
-    const permissions = ((await readAndroidManifest())['uses-permission'] ?? []).filter(({ $ }) => $['tools:node'] !== 'remove');
+    const permissions = ((await readAndroidManifest())['uses-permission'] ?? []).filter(
+      ({ $ }) => $['tools:node'] !== 'remove',
+    );
 
-    expect(permissions.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual(['INTERNET', 'USE_BIOMETRIC', 'USE_FINGERPRINT', 'VIBRATE']);
+    expect(permissions.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+      'INTERNET',
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      'VIBRATE',
+    ]);
   });
 
   it('turns off cloud backup', async () => {
@@ -69,14 +78,20 @@ describe('Android project', () => {
   });
 
   it('excludes secure storage from device transfer', async () => {
-    expect((await readAndroidManifest()).application?.[0]?.$).toMatchObject({ 'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules' });
+    expect((await readAndroidManifest()).application?.[0]?.$).toMatchObject({
+      'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
+    });
   });
 
   it('raises the AsyncStorage size to MAX_STORAGE_BYTES', () => {
-    expect(readGeneratedFile('android/gradle.properties')).toContain(`AsyncStorage_db_size_in_MB=${MAX_STORAGE_BYTES / 2 ** 20}`);
+    expect(readGeneratedFile('android/gradle.properties')).toContain(
+      `AsyncStorage_db_size_in_MB=${MAX_STORAGE_BYTES / 2 ** 20}`,
+    );
   });
 
   it('hides the app switcher’s picture', () => {
-    expect(readGeneratedFile('android/app/src/main/java/app/poshdeck/MainActivity.kt')).toContain('setRecentsScreenshotEnabled(false)');
+    expect(readGeneratedFile('android/app/src/main/java/app/poshdeck/MainActivity.kt')).toContain(
+      'setRecentsScreenshotEnabled(false)',
+    );
   });
 });

@@ -76,7 +76,13 @@ export function ServersScreen(): ReactElement {
     return (
       // The key keeps a recycled row from showing the previous server's open actions.
       <SwipeActions key={server.id} actions={createSwipeActions(server)}>
-{(isOpen) => (<ServerCard server={server} onPress={() => !isOpen && navigation.navigate('Console', { serverId: server.id })} onLongPress={() => menu.open(server)} />)}
+        {(isOpen) => (
+          <ServerCard
+            server={server}
+            onPress={() => !isOpen && navigation.navigate('Console', { serverId: server.id })}
+            onLongPress={() => menu.open(server)}
+          />
+        )}
       </SwipeActions>
     );
   }
