@@ -1,0 +1,27 @@
+import { MAX_DIFF_LINES } from '@/constants/limits';
+
+import { compareVersions } from './compareVersions';
+
+it('marks the lines of each version, with two lines of context', () => {
+  expect(compareVersions('1\n2\n3\nmine\n', '1\n2\n3\ntheirs\n')?.lines).toEqual([
+    { kind: 'heading', text: 'Line 2' },
+    { kind: 'common', text: '2' },
+    { kind: 'common', text: '3' },
+    { kind: 'remote', text: 'theirs' },
+    { kind: 'local', text: 'mine' },
+  ]);
+});
+
+it('ignores line endings', () => {
+  expect(compareVersions('a\r\nb', 'a\nb\n')?.lines).toEqual([]);
+});
+
+it('counts the lines that it omits', () => {
+  const comparison = compareVersions('added\n'.repeat(MAX_DIFF_LINES + 9), '');
+
+  expect(comparison).toMatchObject({ localLineCount: MAX_DIFF_LINES + 9, omittedLineCount: 10 });
+});
+
+it('returns null for two large unrelated texts', () => {
+  expect(compareVersions('a\n'.repeat(200_000), 'b\n'.repeat(200_000))).toBeNull();
+});
