@@ -41,13 +41,16 @@ it('stores the status expired when the grant is revoked', async () => {
   expect((await createAppStores(services)).cloudAccounts.getState().accounts).toMatchObject([{ status: 'expired' }]);
 });
 
-it.each(['unreachable', 'timeout', 'busy', 'accessDenied'] as const)('stays linked after the error %s', async (kind) => {
-  const { getState, account } = await createLinkedAccount();
+it.each(['unreachable', 'timeout', 'busy', 'accessDenied'] as const)(
+  'stays linked after the error %s',
+  async (kind) => {
+    const { getState, account } = await createLinkedAccount();
 
-  await expect(getState().runWithAccount(account.id, () => Promise.reject(new CloudError(kind)))).rejects.toThrow();
+    await expect(getState().runWithAccount(account.id, () => Promise.reject(new CloudError(kind)))).rejects.toThrow();
 
-  expect(getState().accounts).toMatchObject([{ status: 'linked' }]);
-});
+    expect(getState().accounts).toMatchObject([{ status: 'linked' }]);
+  },
+);
 
 it('renews an expired account in place', async () => {
   const { provider, getState, account, listRoot } = await createLinkedAccount();

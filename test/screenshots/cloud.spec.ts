@@ -70,7 +70,10 @@ test('cloud browser', async ({ app, cloud, page, context }) => {
 
 test('cloud upload', async ({ app, cloud, page }) => {
   await cloud.linkAndBrowse();
-  await cloud.importAndEdit(SAMPLE_FILE.name, 'Get-TimeZone | Select-Object Id, BaseUtcOffset, SupportsDaylightSavingTime');
+  await cloud.importAndEdit(
+    SAMPLE_FILE.name,
+    'Get-TimeZone | Select-Object Id, BaseUtcOffset, SupportsDaylightSavingTime',
+  );
 
   await cloud.setFaults({ latencyMs: STALLED_MS });
   await cloud.uploadFromEditor();

@@ -4,13 +4,17 @@ import { openAuthSessionAsync, WebBrowserResultType } from 'expo-web-browser';
 
 import { requestAuthorization } from './requestAuthorization';
 
-jest.mock('expo-web-browser', () => ({ ...jest.requireActual<object>('expo-web-browser'), openAuthSessionAsync: jest.fn() }));
+jest.mock('expo-web-browser', () => ({
+  ...jest.requireActual<object>('expo-web-browser'),
+  openAuthSessionAsync: jest.fn(),
+}));
 jest.mock('expo-crypto', () => {
   const crypto = jest.requireActual<{ createHash: typeof createHash; randomFillSync: unknown }>('node:crypto');
   return {
     ...jest.requireActual<object>('expo-crypto'),
     getRandomValues: crypto.randomFillSync,
-    digestStringAsync: (_algorithm: string, text: string) => Promise.resolve(crypto.createHash('sha256').update(text).digest('base64')),
+    digestStringAsync: (_algorithm: string, text: string) =>
+      Promise.resolve(crypto.createHash('sha256').update(text).digest('base64')),
   };
 });
 

@@ -6,7 +6,11 @@ import { ScriptsDriver } from '../scripts/ScriptsDriver';
 import type { AppDriver } from '../support/AppDriver';
 
 /** A file of the dev entry's sample drive. */
-export const SAMPLE_FILE = { name: 'Show-Clock.ps1', path: '/Show-Clock.ps1', text: '# Shows the time on the server\nGet-Date\n' };
+export const SAMPLE_FILE = {
+  name: 'Show-Clock.ps1',
+  path: '/Show-Clock.ps1',
+  text: '# Shows the time on the server\nGet-Date\n',
+};
 
 type DriveFaults = Partial<Pick<MemoryDrive, 'latencyMs' | 'isGrantRevoked' | 'isFull' | 'shouldLoseNextUploadReply'>>;
 

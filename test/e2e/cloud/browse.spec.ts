@@ -21,7 +21,9 @@ test('the refresh token is in secure storage only', async ({ app, cloud }) => {
 
   const encodedToken = btoa(FAKE_REFRESH_TOKEN);
   expect(Object.values(await app.readStorage('secrets'))).toContain(encodedToken);
-  expect(JSON.stringify(await app.readStorage('records'))).not.toMatch(new RegExp(`${FAKE_REFRESH_TOKEN}|${encodedToken}`));
+  expect(JSON.stringify(await app.readStorage('records'))).not.toMatch(
+    new RegExp(`${FAKE_REFRESH_TOKEN}|${encodedToken}`),
+  );
 });
 
 test('a script in a subdirectory is imported and opens in the editor', async ({ cloud }) => {

@@ -2,12 +2,10 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListCard } from '@/components/ui/ListCard';
 import { useStores } from '@/contexts/AppContext';
 import type { MoreStackParams } from '@/navigation/routes';
 
+import { MoreCard } from '../MoreCard';
 import { describeAccounts } from './describeAccounts';
 
 export function CloudAccountsCard(): ReactElement {
@@ -15,15 +13,12 @@ export function CloudAccountsCard(): ReactElement {
   const accounts = useStore(useStores().cloudAccounts, (state) => state.accounts);
   const hasExpiredAccount = accounts.some((account) => account.status === 'expired');
   return (
-    <ListCard
+    <MoreCard
+      icon="cloud-outline"
       title="Cloud accounts"
-      leading={<IconTile icon="cloud-outline" />}
-      edgeColor={hasExpiredAccount ? 'warning' : 'accent'}
+      status={describeAccounts(accounts)}
+      color={hasExpiredAccount ? 'warning' : 'accent'}
       onPress={() => navigation.navigate('CloudAccounts')}
-    >
-      <AppText variant="secondary" color={hasExpiredAccount ? 'warning' : 'textSecondary'}>
-        {describeAccounts(accounts)}
-      </AppText>
-    </ListCard>
+    />
   );
 }

@@ -2,11 +2,10 @@ import { useNavigation, type NavigationProp } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { AppText } from '@/components/ui/AppText';
-import { IconTile } from '@/components/ui/IconTile';
-import { ListCard } from '@/components/ui/ListCard';
 import { useStores } from '@/contexts/AppContext';
 import type { MoreStackParams } from '@/navigation/routes';
+
+import { MoreCard } from '../MoreCard';
 
 export function NewsCard(): ReactElement {
   const navigation = useNavigation<NavigationProp<MoreStackParams>>();
@@ -17,15 +16,11 @@ export function NewsCard(): ReactElement {
   useEffect(() => void feeds.getState().loadCachedFeeds(), [feeds]);
 
   return (
-    <ListCard
+    <MoreCard
+      icon="newspaper-variant-outline"
       title="News"
-      leading={<IconTile icon="newspaper-variant-outline" />}
-      edgeColor="accent"
+      status={latestTitle ? `Latest: ${latestTitle}` : 'Blog and community posts'}
       onPress={() => navigation.navigate('News')}
-    >
-      <AppText variant="secondary" color="textSecondary" numberOfLines={1}>
-        {latestTitle ? `Latest: ${latestTitle}` : 'Blog and community posts'}
-      </AppText>
-    </ListCard>
+    />
   );
 }
