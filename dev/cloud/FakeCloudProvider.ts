@@ -30,6 +30,7 @@ export class FakeCloudProvider implements CloudProvider {
 
     async function simulateRequest(options: CloudCallOptions | undefined): Promise<void> {
       await waitForDelay(drive.latencyMs, options?.signal);
+      if (drive.isUnreachable) throw new CloudError('unreachable');
       if (drive.isGrantRevoked || (await tokenStorage.readToken()) === null) throw new CloudError('expired');
     }
 

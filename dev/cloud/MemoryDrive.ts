@@ -9,6 +9,7 @@ export class MemoryDrive {
   latencyMs = 0;
   /** Refuses the refresh token until the next sign-in. */
   isGrantRevoked = false;
+  isUnreachable = false;
   isFull = false;
   /** The next upload is stored, and its caller sees a network error. */
   shouldLoseNextUploadReply = false;

@@ -62,7 +62,11 @@ test('cloud browser', async ({ app, cloud, page, context }) => {
   await cloud.scripts.getCard('Notes').click();
   await captureScreen(page, 'cloud-browse-empty');
 
-  await cloud.setFaults({ latencyMs: STALLED_MS });
+  await cloud.setFaults({ isUnreachable: true });
+  await app.pressButton('Refresh');
+  await captureScreen(page, 'cloud-browse-error');
+
+  await cloud.setFaults({ isUnreachable: false, latencyMs: STALLED_MS });
   await app.pressButton('Up one level');
   await expect(cloud.getText('Loading…')).toBeVisible();
   await captureScreen(page, 'cloud-browse-loading');

@@ -90,7 +90,8 @@ export function createDropboxProvider(
       clientId,
       redirectUri: 'poshdeck://oauth/dropbox',
       scopes: ['account_info.read', 'files.metadata.read', 'files.content.read', 'files.content.write'],
-      extraParameters: { token_access_type: 'offline' },
+      // Without force_reapprove, Dropbox can skip its page, which leaves no way to choose a second account.
+      extraParameters: { token_access_type: 'offline', force_reapprove: 'true' },
     },
     dependencies.requestAuthorization,
     sendRequest,

@@ -12,7 +12,9 @@ export const SAMPLE_FILE = {
   text: '# Shows the time on the server\nGet-Date\n',
 };
 
-type DriveFaults = Partial<Pick<MemoryDrive, 'latencyMs' | 'isGrantRevoked' | 'isFull' | 'shouldLoseNextUploadReply'>>;
+type DriveFaults = Partial<
+  Pick<MemoryDrive, 'latencyMs' | 'isGrantRevoked' | 'isUnreachable' | 'isFull' | 'shouldLoseNextUploadReply'>
+>;
 
 /** The steps on the cloud screens, and the controls of the preview's in-memory OneDrive. */
 export class CloudDriver {

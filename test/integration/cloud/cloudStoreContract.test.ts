@@ -240,6 +240,12 @@ describe.each([
     await expect(store.list('/')).rejects.toMatchObject({ kind: 'expired' });
   });
 
+  it('rejects as unreachable when the connection drops', async () => {
+    drive.isUnreachable = true;
+
+    await expect(store.list('/')).rejects.toMatchObject({ kind: 'unreachable' });
+  });
+
   it('rejects a slow call as cancelled when its signal aborts', async () => {
     await store.list('/');
     drive.latencyMs = 3_600_000;

@@ -80,6 +80,7 @@ export abstract class MockProviderServer {
   }
 
   private handleRequest(request: MockRequest): MockReply {
+    if (this.drive.isUnreachable) return 'disconnect';
     if (request.url.pathname === '/token') return this.handleTokenRequest(new URLSearchParams(request.body.toString()));
     const accessToken = request.headers.authorization?.replace(/^Bearer /, '') ?? '';
     return this.handleApiRequest(request, this.accessTokens.has(accessToken) && !this.drive.isGrantRevoked);

@@ -85,5 +85,5 @@ export function FeedList({ source }: { source: FeedSource }): ReactElement {
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { paddingTop: spacing.xs },
+  header: { gap: spacing.sm, paddingTop: spacing.xs },
 });
