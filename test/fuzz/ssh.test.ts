@@ -73,7 +73,6 @@ function createReplayTransport(payloads: Uint8Array[]) {
         return new SshMessage(payload);
       }),
     waitWhileOpen: <Answer>(answer: Promise<Answer>) => answer,
-    sendUnimplemented: () => undefined,
     abort: () => undefined,
     disconnect: () => undefined,
   };

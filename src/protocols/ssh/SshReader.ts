@@ -1,7 +1,12 @@
 import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import { bytesToNumberBE } from '@noble/curves/utils.js';
 
+import { MAX_RSA_MODULUS_BITS } from '@/constants/limits';
+
 import { SshProtocolError } from './SshError';
+
+/** BigInt conversion takes quadratic time, and no value is larger than an RSA modulus with its sign byte. */
+const MAX_MPINT_BYTES = MAX_RSA_MODULUS_BITS / 8 + 1;
 
 /** Reads the data types of RFC 4251 section 5. Byte results are views of the input. */
 export class SshReader {
@@ -49,6 +54,9 @@ export class SshReader {
   /** No supported algorithm has a negative mpint, so one is an error. */
   readMpint(): bigint {
     const bytes = this.readString();
+    if (bytes.length > MAX_MPINT_BYTES) {
+      throw new SshProtocolError(`mpint length ${bytes.length} exceeds MAX_MPINT_BYTES ${MAX_MPINT_BYTES}`);
+    }
     if ((bytes[0] ?? 0) >= 0x80) throw new SshProtocolError('mpint is negative');
     return bytesToNumberBE(bytes);
   }

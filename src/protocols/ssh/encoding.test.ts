@@ -32,6 +32,10 @@ it('rejects a string that is longer than its message', () => {
   expect(() => new SshReader(Uint8Array.of(255, 255, 255, 255, 1)).readString()).toThrow('exceeds length 5');
 });
 
+it('rejects an mpint that is larger than any RSA modulus', () => {
+  expect(() => new SshReader(encodeString(new Uint8Array(3000))).readMpint()).toThrow('MAX_MPINT_BYTES');
+});
+
 it('rejects a negative mpint', () => {
   expect(() => new SshReader(Uint8Array.of(0, 0, 0, 1, 0x80)).readMpint()).toThrow('negative');
 });

@@ -74,9 +74,10 @@ function isValidRsaSignature(algorithm: string, { publicKey, signature, data }: 
       serverText: `a ${bitCount}-bit RSA host key`,
     });
   }
+  const missingByteCount = Math.ceil(bitCount / 8) - signature.length;
+  if (missingByteCount < 0) return false;
   // RFC 8332 section 3: some signers omit the signature's leading zero bytes.
-  const fullLengthSignature = numberToBytesBE(bytesToNumberBE(signature), Math.ceil(bitCount / 8));
-  return getRsaScheme(algorithm).verify({ n, e }, data, fullLengthSignature);
+  return getRsaScheme(algorithm).verify({ n, e }, data, concatBytes(new Uint8Array(missingByteCount), signature));
 }
 
 function isValidSignature(algorithm: string, signedData: SignedData): boolean {

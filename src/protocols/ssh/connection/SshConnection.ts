@@ -17,11 +17,10 @@ export type ProgramRequest = { type: 'subsystem'; name: string } | { type: 'exec
 
 type MessageTransport = Pick<
   SshTransport,
-  'receiveMessage' | 'sendMessage' | 'sendUnimplemented' | 'receivedByteCount' | 'abort' | 'disconnect'
+  'receiveMessage' | 'sendMessage' | 'receivedByteCount' | 'abort' | 'disconnect'
 >;
 
 const OPEN_ADMINISTRATIVELY_PROHIBITED = 1;
-const KNOWN_MESSAGE_TYPES: number[] = Object.values(MessageType);
 const KEEPALIVE_REQUEST = encodeMessage(
   MessageType.GLOBAL_REQUEST,
   encodeString('keepalive@openssh.com'),
@@ -122,10 +121,7 @@ export class SshConnection {
       case MessageType.CHANNEL_OPEN:
         return this.refuseChannel(message);
       default:
-        if (KNOWN_MESSAGE_TYPES.includes(type)) {
-          throw new SshProtocolError(`Message type ${type} is invalid after authentication`);
-        }
-        this.transport.sendUnimplemented();
+        throw new SshProtocolError(`Message type ${type} is invalid after authentication`);
     }
   }
 

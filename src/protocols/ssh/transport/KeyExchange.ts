@@ -4,6 +4,7 @@ import { encodeMessage, encodeMpint, encodeString } from '../encoding';
 import { MessageType } from '../MessageType';
 import { verifySignatureBlob } from '../signatures';
 import type { SshMessage } from '../SshMessage';
+import type { EphemeralKey } from './keyExchangeMethods';
 import type { DirectionAlgorithms, NegotiatedAlgorithms } from './negotiation';
 import { createCtrCipher, createGcmCipher, type PacketCipher } from './packetCiphers';
 
@@ -34,7 +35,7 @@ function createCipher({ cipher, mac }: DirectionAlgorithms, letters: string, der
 
 /** The computations of one ECDH exchange, RFC 5656 section 4, without I/O. */
 export class KeyExchange {
-  private readonly ephemeralKey;
+  private readonly ephemeralKey: EphemeralKey;
 
   constructor(private readonly input: KeyExchangeInput) {
     this.ephemeralKey = input.algorithms.keyExchange.generateKey();

@@ -29,11 +29,19 @@ export interface TransportOptions extends Omit<ClientPreferences, 'isStrict'> {
   rekeyLimits?: { byteCount: number; durationMs: number };
 }
 
+/** Lasts from the client's KEXINIT to the end of the exchange, during which other messages wait in `queue`. */
+interface PendingExchange {
+  clientProposal: Uint8Array;
+  queue: Uint8Array[];
+  queuedByteCount: number;
+}
+
 const CLIENT_VERSION = utf8fromString('SSH-2.0-Poshdeck');
 /** RFC 4253 section 9. The byte limit also keeps sequence numbers from wrapping under one key. */
 const DEFAULT_REKEY_LIMITS = { byteCount: 2 ** 30, durationMs: 60 * 60_000 };
 const DISCONNECT_BY_APPLICATION = 11;
-const IGNORED_MESSAGE_TYPES: number[] = [MessageType.IGNORE, MessageType.UNIMPLEMENTED, MessageType.DEBUG];
+const KNOWN_MESSAGE_TYPES = new Set<number>(Object.values(MessageType));
+const IGNORED_MESSAGE_TYPES = new Set<number>([MessageType.IGNORE, MessageType.UNIMPLEMENTED, MessageType.DEBUG]);
 
 /** The transport layer of RFC 4253. One consumer calls `receiveMessage` at a time, which also performs rekeys. */
 export class SshTransport {
@@ -46,8 +54,7 @@ export class SshTransport {
   private isAuthenticated = false;
   private isIncomingCompressed = false;
   private inflater: PayloadInflater | null = null;
-  /** Set from the client's KEXINIT to the end of the exchange, during which other messages must wait. */
-  private pendingExchange: { clientProposal: Uint8Array; queue: Uint8Array[]; queuedByteCount: number } | null = null;
+  private pendingExchange: PendingExchange | null = null;
 
   constructor(
     private readonly stream: ByteStream,
@@ -96,20 +103,22 @@ export class SshTransport {
     }
   }
 
-  /** RFC 4253 section 11.4: the reply to the last received message, when its type is unknown. */
-  sendUnimplemented(): void {
-    this.sendMessage(encodeMessage(MessageType.UNIMPLEMENTED, encodeUint32(this.packets.lastReceivedSequenceNumber)));
-  }
-
   /** Returns the next message for a higher layer. */
   async receiveMessage(): Promise<SshMessage> {
-    let message = await this.readMessage();
-    while (message.type === MessageType.KEXINIT) {
-      await this.exchangeKeys(decodeServerProposal(message));
-      message = await this.readMessage();
+    for (;;) {
+      const message = await this.readMessage();
+      if (message.type === MessageType.KEXINIT) {
+        await this.exchangeKeys(decodeServerProposal(message));
+      } else if (KNOWN_MESSAGE_TYPES.has(message.type)) {
+        this.rekeyIfDue();
+        return message;
+      } else {
+        // RFC 4253 section 11.4.
+        this.sendMessage(
+          encodeMessage(MessageType.UNIMPLEMENTED, encodeUint32(this.packets.lastReceivedSequenceNumber)),
+        );
+      }
     }
-    this.rekeyIfDue();
-    return message;
   }
 
   /** Waits for the user's answer, and rejects if the connection ends first. */
@@ -140,7 +149,7 @@ export class SshTransport {
           serverText: message.readText(),
         });
       }
-      if (!canIgnoreMessages || !IGNORED_MESSAGE_TYPES.includes(message.type)) return message;
+      if (!canIgnoreMessages || !IGNORED_MESSAGE_TYPES.has(message.type)) return message;
     }
   }
 
@@ -154,7 +163,7 @@ export class SshTransport {
     if (isDue && this.isAuthenticated) this.sendProposalOnce();
   }
 
-  private sendProposalOnce(): NonNullable<SshTransport['pendingExchange']> {
+  private sendProposalOnce(): PendingExchange {
     if (!this.pendingExchange) {
       const clientProposal = encodeClientProposal(this.preferences, this.firstExchange === null);
       this.pendingExchange = { clientProposal, queue: [], queuedByteCount: 0 };

@@ -5,7 +5,7 @@ import type { CHash } from '@noble/hashes/utils.js';
 
 import { NIST_CURVES, type NistCurve } from '../nistCurves';
 
-interface EphemeralKey {
+export interface EphemeralKey {
   publicKey: Uint8Array;
   /** Throws for a point that is off the curve or has a low order. */
   computeSharedSecret(serverPublicKey: Uint8Array): bigint;

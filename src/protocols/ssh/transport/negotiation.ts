@@ -81,8 +81,9 @@ export function encodeClientProposal(preferences: ClientPreferences, isFirstExch
     [],
   ];
   const cookie = randomBytes(16);
-  const isGuessSent = encodeBoolean(false);
-  return encodeMessage(MessageType.KEXINIT, cookie, ...nameLists.map(encodeNameList), isGuessSent, encodeUint32(0));
+  const firstKexPacketFollows = encodeBoolean(false);
+  const reserved = encodeUint32(0);
+  return encodeMessage(MessageType.KEXINIT, cookie, ...nameLists.map(encodeNameList), firstKexPacketFollows, reserved);
 }
 
 export function decodeServerProposal(message: SshMessage): ServerProposal {
@@ -125,6 +126,7 @@ export function negotiateAlgorithms(preferences: ClientPreferences, server: Serv
   const hostKeyAlgorithms = listHostKeyAlgorithms(preferences);
   const arePreferencesEqual =
     server.keyExchangeNames[0] === KEY_EXCHANGE_METHODS[0]?.name && server.hostKeyNames[0] === hostKeyAlgorithms[0];
+  // The client never compresses, so the server must accept that.
   selectAlgorithm(['none'], server.outgoingCompressionNames);
   return {
     keyExchange: selectAlgorithm(KEY_EXCHANGE_METHODS, server.keyExchangeNames),

@@ -1,7 +1,7 @@
 const MAX_QUOTED_LENGTH = 300;
 const MAX_BANNER_LENGTH = 16_384;
 /** Control and bidirectional formatting characters, except tab and line feed. */
-const UNPRINTABLE_PATTERN = /[^\P{Cc}\t\n]|[\u202a-\u202e\u2066-\u2069]/gu;
+const UNPRINTABLE_PATTERN = /(?![\t\n])\p{Cc}|[\u202a-\u202e\u2066-\u2069]/gu;
 const ANSI_SEQUENCE_PATTERN = /\p{Cc}\[[\d;]*m/gu;
 
 /** RFC 4251 section 9.2 asks a client to filter the control characters out of the text that it displays. */

@@ -1,5 +1,6 @@
 import { TextDecoder } from '@exodus/bytes/encoding-lite.js';
 
+import type { ByteStream } from '@/protocols/ByteStream';
 import type { ProgramRequest, SshConnection } from '@/protocols/ssh/connection/SshConnection';
 import { SshError } from '@/protocols/ssh/SshError';
 
@@ -57,7 +58,7 @@ async function attemptStart(
       ? undefined
       : (bytes: Uint8Array) => handleText(stderrDecoder.decode(bytes, { stream: true }));
 
-  let stream;
+  let stream: ByteStream | undefined;
   try {
     stream = await connection.startProgram(createProgramRequest(startMethod), onStderr);
     const powerShell = new PowerShellSession(stream, options.rsaKeyProvider);
