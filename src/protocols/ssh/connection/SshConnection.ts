@@ -9,7 +9,7 @@ import { SshChannel } from './SshChannel';
 
 export interface ConnectionOptions {
   /** Called once, before the channels close, unless `close` ended the connection. */
-  onFailure(error: SshError): void;
+  onFailure: (error: SshError) => void;
   keepaliveIntervalMs?: number;
 }
 
