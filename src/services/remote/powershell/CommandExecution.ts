@@ -58,6 +58,7 @@ export class CommandExecution {
   async getSecureStringEncoder(): Promise<EncodeSecureString | null> {
     const { connection, controller, emitter } = this.context;
     if (controller.signal.aborted) return null;
+    if (!connection.requiresSessionKey) return connection.getSecureStringEncoder();
     emitter.emit('progress', { ...KEY_EXCHANGE_ACTIVITY, isCompleted: false });
     try {
       return await Promise.race([
@@ -85,7 +86,7 @@ export class CommandExecution {
 
   private async runWithOutputModule(command: PipelineCommand, historyText: string): Promise<PipelineResult> {
     const { connection, controller, resultId, isRunspacePushed } = this.context;
-    const parameters = { Tag: this.output.tag, ResultId: resultId, RestoresStatus: this.source.text.includes('$?') };
+    const parameters = { RunId: this.output.runId, ResultId: resultId, RestoresStatus: this.source.text.includes('$?'), StartsTranscript: /Start-Transcript/i.test(this.source.text) };
     const commands: PipelineCommand[] = [
       { ...command, mergedStreams: 'all' },
       { text: 'Out-Poshdeck', isCommandName: true, parameters },
@@ -107,7 +108,7 @@ export class CommandExecution {
   }
 
   private completeOutput(failedSource: string): Promise<PipelineResult> {
-    const parameters = { Tag: this.output.tag, FailedSource: failedSource };
+    const parameters = { RunId: this.output.runId, FailedSource: failedSource };
     const commands = [{ text: 'Complete-PoshdeckOutput', isCommandName: true, parameters }];
     return this.context.connection.invokePipeline({ commands });
   }

@@ -38,7 +38,7 @@ export function parseStatusRecord(payload: string): StatusRecord {
 
 /** Turns what one command writes to the host into session events, and notes what decides its status. */
 export class CommandOutput {
-  readonly tag = createUuid();
+  readonly runId = createUuid();
   status: StatusRecord | null = null;
   /** The argument of `exit`. */
   requestedExitCode = 0;
@@ -48,7 +48,7 @@ export class CommandOutput {
   errorPosition: CommandResult['errorPosition'];
   private lastErrorPosition: CommandResult['errorPosition'];
   private readonly progress = new ProgressCoalescer((update) => this.emitter.emit('progress', update));
-  private readonly decoder = new OutputDecoder(this.tag, {
+  private readonly decoder = new OutputDecoder(`<${this.runId}>`, {
     onText: (text) => this.emitter.emit('stdout', text),
     onRecord: (kind, payload) => this.handleRecord(kind, payload),
   });

@@ -56,6 +56,10 @@ export class PsrpConnection {
     return this.details !== null && this.closePromise === null && this.endError === null;
   }
 
+  get requiresSessionKey(): boolean {
+    return this.details?.requiresSessionKey ?? true;
+  }
+
   open(): Promise<ServerDetails> {
     return this.waitForReply((resolve) => {
       this.resolveOpen = resolve;
@@ -91,11 +95,11 @@ export class PsrpConnection {
 
   /** Starts loading or generating the RSA key, if the server needs one, while the user is still typing. */
   preloadRsaKey(): void {
-    if (this.details?.requiresSessionKey) void this.rsaKeyProvider.getKey();
+    if (this.requiresSessionKey) void this.rsaKeyProvider.getKey();
   }
 
   async getSecureStringEncoder(): Promise<EncodeSecureString> {
-    const sessionKey = this.details?.requiresSessionKey ? await this.getSessionKey() : null;
+    const sessionKey = this.requiresSessionKey ? await this.getSessionKey() : null;
     return (text) => createSecureString(text, sessionKey);
   }
 

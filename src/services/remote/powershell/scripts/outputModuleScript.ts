@@ -1,8 +1,8 @@
 import { MAX_RETAINED_OBJECTS, MAX_RETAINED_RESULTS } from '@/constants/limits';
-import { BUFFER_WIDTH } from '@/protocols/psrp/clientMessages';
 
 import { BATCH_WORKER_SCRIPT } from './batchWorkerScript';
 import { DESCRIBE_RECORD_SCRIPT } from './describeRecordScript';
+import { FORMAT_OBJECT_SCRIPT } from './formatObjectScript';
 
 /**
  * The body of an anonymous module that does the work of Out-Default: it formats every stream of a command and writes
@@ -21,14 +21,18 @@ $queue = $null
 $lastSucceeded = $true
 
 $batchWorkerScript = {${BATCH_WORKER_SCRIPT}}
+${FORMAT_OBJECT_SCRIPT}
 ${DESCRIBE_RECORD_SCRIPT}
 
-function Send-Text([string] $Text) {
+function Send-Text([string[]] $Lines) {
+    if ($Lines.Count -eq 0) { return }
+    $text = $Lines -join [char] 10
+    if ($run.IsTranscribing) { Write-Transcript $text }
     if ($null -eq $script:queue) {
         # A host call costs about 700 bytes, so bulk output moves to a second runspace that sends batches.
         $run.WriteCount++
-        if ($run.WriteCount -le 100 -and $Text.Length -le 65536) {
-            $Host.UI.WriteLine($Text)
+        if ($run.WriteCount -le 100 -and $text.Length -le 65536) {
+            $Host.UI.WriteLine($text)
             return
         }
         $script:queue = [System.Collections.Concurrent.BlockingCollection[string]]::new(4096)
@@ -36,21 +40,14 @@ function Send-Text([string] $Text) {
         $null = $run.Worker.AddScript($batchWorkerScript).AddArgument($script:queue).AddArgument($Host.UI)
         $run.WorkerResult = $run.Worker.BeginInvoke()
     }
-    $script:queue.Add($Text)
+    $script:queue.Add($text)
 }
 
-function Send-Formatted($InputObject, [switch] $End) {
-    # Colours are forced only here, so that the user's own Out-File and Out-String stay plain.
-    $forcesColors = $null -ne $PSStyle -and $PSStyle.OutputRendering -eq 'Host'
-    try {
-        if ($forcesColors) { $PSStyle.OutputRendering = 'Ansi' }
-        if ($End) { $lines = $script:formatter.End() } else { $lines = $script:formatter.Process($InputObject) }
-    }
-    finally {
-        if ($forcesColors) { $PSStyle.OutputRendering = 'Host' }
-        if ($End) { $script:formatter = $null }
-    }
-    if ($lines.Count -gt 0) { Send-Text ($lines -join [char] 10) }
+# A transcript records what reaches Out-Default. It gets the text of records too, but no tag.
+function Write-Transcript([string] $Text) {
+    $textKinds = '(?:deferred:)?(?:text|warning|verbose|debug|error|terminatingError):'
+    $plainText = $Text -replace "(?s)$($run.Tag)(?:$textKinds(.*?)|.*?)$($run.Tag)", '$1'
+    if ($plainText) { $null = $plainText | Out-Default -Transcript }
 }
 
 function Send-Record([string] $Record) {
@@ -60,32 +57,14 @@ function Send-Record([string] $Record) {
     }
     # The formatter may be holding rows back to size its columns. The record goes ahead, and a marker keeps its position.
     Send-Text "$($run.Tag)deferred:$Record$($run.Tag)"
-    Send-Formatted "$($run.Tag)marker:$($run.Tag)"
+    Send-Text (Step-Formatter "$($run.Tag)marker:$($run.Tag)")
 }
 
-function Send-Object($InputObject) {
-    $isFormatData = $InputObject.GetType().Namespace -eq 'Microsoft.PowerShell.Commands.Internal.Format'
-    if (-not $isFormatData -and $InputObject -isnot [string] -and $InputObject -isnot [valuetype]) {
-        $run.ObjectCount++
-        if ($run.ObjectCount -le ${MAX_RETAINED_OBJECTS}) { $run.Objects.Add($InputObject) }
-    }
-    $width = ${BUFFER_WIDTH}
-    if ($isFormatData -and $InputObject.GetType().Name -eq 'FormatStartData') {
-        if ($null -ne $script:formatter) { Send-Formatted -End }
-        # Format-Wide spreads its columns over the whole width.
-        if ($InputObject.shapeInfo.GetType().Name -eq 'WideViewHeaderInfo') { $width = 80 }
-    }
-    if ($null -eq $script:formatter) {
-        $script:formatter = { Microsoft.PowerShell.Utility\Out-String -Stream -Width $width }.GetSteppablePipeline()
-        $script:formatter.Begin($true)
-    }
-    Send-Formatted $InputObject
-    if ($isFormatData -and $InputObject.GetType().Name -eq 'FormatEndData') { Send-Formatted -End }
-}
-
-function Start-Run([string] $Tag, [int] $ResultId) {
+function Start-Run([string] $RunId, [int] $ResultId) {
     $script:run = @{
-        Tag = $Tag
+        RunId = $RunId
+        # A transcript logs the parameters of the pipeline, so the tag differs from all of them.
+        Tag = "<$RunId>"
         ResultId = $ResultId
         Objects = [System.Collections.Generic.List[psobject]]::new()
         EarlierErrors = $global:Error.ToArray()
@@ -95,7 +74,7 @@ function Start-Run([string] $Tag, [int] $ResultId) {
 }
 
 function Stop-Run([bool] $Succeeded) {
-    if ($null -ne $script:formatter) { Send-Formatted -End }
+    Close-Formatter
     if ($run.ObjectCount -gt 0) {
         $retainedResults.Add(@{ ResultId = $run.ResultId; Objects = $run.Objects })
         if ($retainedResults.Count -gt ${MAX_RETAINED_RESULTS}) { $retainedResults.RemoveAt(0) }
@@ -115,33 +94,43 @@ function Stop-Run([bool] $Succeeded) {
     $script:run = $null
 }
 
-function global:Out-Poshdeck([string] $Tag, [int] $ResultId, [bool] $RestoresStatus) {
+function global:Out-Poshdeck([string] $RunId, [int] $ResultId, [bool] $RestoresStatus, [bool] $StartsTranscript) {
     begin {
-        Start-Run $Tag $ResultId
-        # The statement above made $? true. An ignored error makes it false without adding to $Error.
+        Start-Run $RunId $ResultId
+        # While a transcript is open, PowerShell appends Out-Default to the two commands of the pipeline.
+        $isTranscribing = $run.IsTranscribing = $StartsTranscript -or $MyInvocation.PipelineLength -gt 2
+        # The statements above made $? true. An ignored error makes it false without adding to $Error.
         if ($RestoresStatus -and -not $lastSucceeded) { Write-Error 'status' -ErrorAction Ignore }
     }
     process {
-        if ($_ -is [string] -and $null -eq $script:formatter) {
-            if ($null -ne $script:queue) { $script:queue.Add($_) } else { Send-Text $_ }
+        if (($_ -is [string] -or $_ -is [int]) -and $null -eq $script:formatter) {
+            if ($null -ne $script:queue -and -not $isTranscribing) { $script:queue.Add($_) } else { Send-Text $_ }
         }
         elseif ($_ -is [System.Management.Automation.ErrorRecord]) { Send-ErrorRecord $_ }
         elseif ($_ -is [System.Management.Automation.InformationRecord]) { Send-InformationRecord $_ }
         elseif ($_ -is [System.Management.Automation.WarningRecord]) { Send-Record "warning:$($_.Message)" }
         elseif ($_ -is [System.Management.Automation.VerboseRecord]) { Send-Record "verbose:$($_.Message)" }
         elseif ($_ -is [System.Management.Automation.DebugRecord]) { Send-Record "debug:$($_.Message)" }
-        elseif ($null -ne $_) { Send-Object $_ }
+        elseif ($_ -is [string] -or $_ -is [valuetype]) { Send-Object $_ }
+        elseif ($null -eq $_) { return }
+        elseif ($_.PSObject.BaseObject.GetType().Namespace -eq $formatNamespace) { Send-FormatData $_ }
+        else {
+            $run.ObjectCount++
+            if ($run.ObjectCount -le ${MAX_RETAINED_OBJECTS}) { $run.Objects.Add($_) }
+            Send-Object $_
+        }
     }
     end { Stop-Run $? }
 }
 
 # After throw, exit, break or Stop, the end block above has not run. $FailedSource is the text of a failed command.
-function global:Complete-PoshdeckOutput([string] $Tag, [string] $FailedSource) {
-    $hasStarted = $run.Tag -eq $Tag
-    if (-not $hasStarted) { Start-Run $Tag }
-    if ($null -ne $script:formatter) { Send-Formatted -End }
+function global:Complete-PoshdeckOutput([string] $RunId, [string] $FailedSource) {
+    $hasStarted = $run.RunId -eq $RunId
+    if (-not $hasStarted) { Start-Run $RunId }
+    Close-Formatter
     if ($FailedSource -and -not (Send-SyntaxError $FailedSource)) {
         $record = $global:Error | Select-Object -First 1
+        if ($record -is [System.Management.Automation.ActionPreferenceStopException]) { $record = $record.ErrorRecord }
         $isNewError = -not $hasStarted -or $run.EarlierErrors -notcontains $record
         if ($isNewError -and $record -is [System.Management.Automation.ErrorRecord]) {
             Send-Failure $record 'terminatingError'
