@@ -86,7 +86,14 @@ export class CommandExecution {
 
   private async runWithOutputModule(command: PipelineCommand, historyText: string): Promise<PipelineResult> {
     const { connection, controller, resultId, isRunspacePushed } = this.context;
-    const parameters = { RunId: this.output.runId, ResultId: resultId, RestoresStatus: this.source.text.includes('$?'), StartsTranscript: /Start-Transcript/i.test(this.source.text) };
+    const parameters = {
+      RunId: this.output.runId,
+      ResultId: resultId,
+      // An entered session does not forward what the batch worker writes after a pipeline has ended.
+      AllowsBatches: !isRunspacePushed,
+      RestoresStatus: this.source.text.includes('$?'),
+      StartsTranscript: /Start-Transcript/i.test(this.source.text),
+    };
     const commands: PipelineCommand[] = [
       { ...command, mergedStreams: 'all' },
       { text: 'Out-Poshdeck', isCommandName: true, parameters },

@@ -31,7 +31,7 @@ function Send-Text([string[]] $Lines) {
     if ($null -eq $script:queue) {
         # A host call costs about 700 bytes, so bulk output moves to a second runspace that sends batches.
         $run.WriteCount++
-        if ($run.WriteCount -le 100 -and $text.Length -le 65536) {
+        if (-not $run.AllowsBatches -or ($run.WriteCount -le 100 -and $text.Length -le 65536)) {
             $Host.UI.WriteLine($text)
             return
         }
@@ -94,9 +94,11 @@ function Stop-Run([bool] $Succeeded) {
     $script:run = $null
 }
 
-function global:Out-Poshdeck([string] $RunId, [int] $ResultId, [bool] $RestoresStatus, [bool] $StartsTranscript) {
+function global:Out-Poshdeck {
+    param([string] $RunId, [int] $ResultId, [bool] $AllowsBatches, [bool] $RestoresStatus, [bool] $StartsTranscript)
     begin {
         Start-Run $RunId $ResultId
+        $run.AllowsBatches = $AllowsBatches
         # While a transcript is open, PowerShell appends Out-Default to the two commands of the pipeline.
         $isTranscribing = $run.IsTranscribing = $StartsTranscript -or $MyInvocation.PipelineLength -gt 2
         # The statements above made $? true. An ignored error makes it false without adding to $Error.

@@ -20,7 +20,9 @@ if ($isUnix) {
 
 # Covers a connection that ends before the app removes the directory.
 if ($ExecutionContext.SessionState.LanguageMode -eq 'FullLanguage') {
-    $removeDirectory = { Remove-Item -LiteralPath $directory -Recurse -Force -ErrorAction Ignore }.GetNewClosure()
+    # An event action cannot be a closure, so the path is part of its text.
+    $escapedDirectory = [System.Management.Automation.Language.CodeGeneration]::EscapeSingleQuotedStringContent($directory)
+    $removeDirectory = [scriptblock]::Create("try { [IO.Directory]::Delete('$escapedDirectory', 1) } catch { }")
     Register-EngineEvent -SourceIdentifier PowerShell.Exiting -SupportEvent -Action $removeDirectory
 }
 
