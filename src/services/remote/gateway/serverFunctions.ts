@@ -7,6 +7,7 @@
  * - The command runs in a nested pipeline. There, `exit` sets $LASTEXITCODE instead of signing out, and an error that
  *   ends one statement does not end the script, as it would directly inside `try`.
  * - A script is dot-sourced into an empty module, which gives it a `script:` scope of its own, as a file would have.
+ * - Stop can end the nested pipeline before the outer one, so its state decides whether the command was cancelled.
  * - Formatting has a pipeline of its own, which is flushed even after `exit` or `throw`.
  * - Windows PowerShell reports a native program's stderr as error records. They are shown but do not fail the command.
  */
@@ -113,8 +114,8 @@ function global:Invoke-PoshdeckCommand {
     try { [void]$Poshdeck.Pipeline.Invoke(); }
     catch { $Poshdeck.Failure = $_.Exception.InnerException.ErrorRecord, $_ -ne $null | Select-Object -First 1; };
     $Poshdeck.Formatter.End();
-    if ($Poshdeck.ContainsKey('Failure')) { Write-PoshdeckError $Poshdeck.Failure; };
-    $Poshdeck.IsFinished = $true;
+    $Poshdeck.IsFinished = 'Stopping', 'Stopped' -notcontains $Poshdeck.Pipeline.InvocationStateInfo.State;
+    if ($Poshdeck.IsFinished -and $Poshdeck.ContainsKey('Failure')) { Write-PoshdeckError $Poshdeck.Failure; };
   } finally { Complete-PoshdeckCommand; };
 };`;
 
