@@ -32,7 +32,12 @@ export async function startPreviewGateway(password: string): Promise<{ login: Pr
     gateway.handleRequest(request, response).catch(() => response.destroy());
   });
   return {
-    login: { host: 'gateway.test', listenerPort: await listenOnLoopback(server), username: gateway.username, password },
+    login: {
+      host: 'gateway.localhost',
+      listenerPort: await listenOnLoopback(server),
+      username: gateway.username,
+      password,
+    },
     stop: () => {
       server.close().closeAllConnections();
       void pool.stop();

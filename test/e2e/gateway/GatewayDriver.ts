@@ -25,7 +25,7 @@ export class GatewayDriver {
   /** `computerName` picks the mock's outcome. */
   async openConsole(computerName: string) {
     await this.openForm();
-    await this.app.fillField('Computer name', computerName);
+    await this.app.fillField('Target computer', computerName);
     await this.app.fillField('Password', this.app.preview.configuration.mockGateway?.password ?? '');
     await this.app.pressButton('Save');
     await this.console.open('Mock gateway');

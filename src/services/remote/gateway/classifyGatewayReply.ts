@@ -45,7 +45,7 @@ const KNOWN_REFUSALS: KnownRefusal[] = [
   {
     fragment: 'cannot establish a connection',
     kind: 'gatewayError',
-    advice: 'The gateway cannot reach the target computer. Check the computer name.',
+    advice: 'The gateway cannot reach the target computer. Check its name.',
     isQuoted: true,
   },
   {
