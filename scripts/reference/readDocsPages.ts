@@ -77,7 +77,7 @@ function parsePage(version: string, relativePath: string, text: string): DocsPag
     module: relativePath.split('/')[0] ?? '',
     aliases: [...aliasLines.matchAll(/- ["']?([^\s"']+)/g)].flatMap((match) => match[1] ?? []),
     legacyAliases: [],
-    // Only a published page has this field. Its value can be empty, and otherwise carries a tracking parameter.
+    // Only a published page has this field. Its value is a forwarding link or carries a tracking parameter.
     sourceUrl: /^(?:online version|HelpUri):/m.test(frontMatter)
       ? `${MODULES_URL}${relativePath.replace(/\.md$/, '').toLowerCase()}?view=powershell-${version}`
       : undefined,

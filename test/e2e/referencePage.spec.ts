@@ -1,3 +1,5 @@
+import AxeBuilder from '@axe-core/playwright';
+
 import type { HelpTopic } from '@/services/reference/HelpTopic';
 import { expect, test } from '@test/e2e/support/fixtures';
 import { BUNDLE_URL_PATTERN, ReferenceDriver } from '@test/e2e/support/ReferenceDriver';
@@ -56,4 +58,17 @@ test('markup in a bundle loads nothing', async ({ page, preview }) => {
 
   await expect(topicPage.locator('img')).toHaveJSProperty('complete', true);
   expect(probeUrls).toEqual([]);
+});
+
+test('a page passes the WCAG 2.2 AA checks', async ({ page }) => {
+  await reference.download();
+  const topicPage = await reference.openTopic('Get-Service');
+  // axe cannot run in a frame that allows no script, so the frame's document becomes the page.
+  const html = await topicPage.locator('html').evaluate((element) => element.outerHTML);
+  await page.goto('about:blank');
+  await page.setContent(html);
+
+  const { violations } = await new AxeBuilder({ page }).withTags(['wcag2a', 'wcag2aa', 'wcag22aa']).analyze();
+
+  expect(violations).toEqual([]);
 });

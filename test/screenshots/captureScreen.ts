@@ -13,6 +13,8 @@ export async function captureScreen(page: Page, name: string) {
     .withTags(['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'])
     // The arrow keys scroll the editor's suggestions while the focus stays in the text, which axe cannot see.
     .exclude('.cm-tooltip-autocomplete')
+    // axe cannot run in a frame that allows no script. test/e2e/referencePage.spec.ts checks those pages.
+    .exclude('iframe[sandbox]')
     .analyze();
   const findings = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html.slice(0, 200)}`));
   expect.soft(findings, `accessibility of ${name}`).toEqual([]);

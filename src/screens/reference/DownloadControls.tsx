@@ -8,14 +8,15 @@ import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
+import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** The download's button, or its progress with Cancel, under its error or offline banner. */
 export function DownloadControls(): ReactElement {
-  const { reference, network } = useStores();
+  const { reference } = useStores();
   const progress = useStore(reference, (state) => state.downloadProgress);
   const errorMessage = useStore(reference, (state) => state.downloadError);
   const isUpdate = useStore(reference, (state) => state.meta.version !== undefined);
-  const isOnline = useStore(network, (state) => state.isInternetReachable);
+  const isOnline = useIsOnline();
   const { downloadReference, cancelDownload } = reference.getState();
 
   if (progress) {

@@ -55,6 +55,7 @@ export function NativeHtmlView({ title, bodyHtml, anchor, onLinkPress }: HtmlVie
   return (
     <WebView
       key={reloadCount}
+      testID="html-view"
       source={source}
       // A URL outside this list would go straight to Linking.openURL and bypass shouldLoadRequest.
       originWhitelist={['*']}

@@ -1,9 +1,9 @@
 import { XMLValidator } from 'fast-xml-parser';
 
 import { MAX_HELP_TOPIC_SOURCE_LENGTH } from '@/constants/limits';
+import { truncateText } from '@/utils/truncateText';
 
 import type { HelpTopic } from '../HelpTopic';
-import { truncateText } from '../page/html';
 import { convertMamlCommand } from './convertMamlCommand';
 import { convertMamlProvider } from './convertMamlProvider';
 import { HelpFileError } from './HelpFileError';

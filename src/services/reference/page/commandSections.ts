@@ -1,7 +1,8 @@
 import { ALL_PARAMETER_SETS, type CommandMetadata, type ParameterSet } from '@/powershell/CommandMetadata';
 import { formatCount } from '@/utils/formatCount';
+import { truncateText } from '@/utils/truncateText';
 
-import { escapeHtml, extractText, truncateText } from './html';
+import { escapeHtml, extractText } from './html';
 import type { PageSection } from './renderTopic';
 
 const MAX_SUMMARY_LENGTH = 200;

@@ -22,11 +22,6 @@ export function extractText(html: string): string {
   return collapseWhitespace(stripMarkup(html.replace(BLOCK_TAG_PATTERN, ' ')));
 }
 
-export function truncateText(text: string, maxLength: number): string {
-  if (text.length <= maxLength) return text;
-  return `${text.slice(0, maxLength - 1).replace(/[\uD800-\uDBFF]$/, '')}…`;
-}
-
 /** `kind` is `NOTE`, `TIP`, `IMPORTANT`, `WARNING` or `CAUTION`. */
 export function renderAlertStart(kind: string): string {
   return `<blockquote class="${kind.toLowerCase()}"><div class="label">${kind}</div>`;

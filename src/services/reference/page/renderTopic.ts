@@ -1,10 +1,13 @@
 import { MAX_TOPIC_NAME_LENGTH, MAX_TOPIC_SYNOPSIS_LENGTH } from '@/constants/limits';
+import { truncateText } from '@/utils/truncateText';
 
 import { createTopicId, getFirstLetter, type HelpTopic } from '../HelpTopic';
-import { collapseWhitespace, escapeHtml, extractText, truncateText } from './html';
+import { collapseWhitespace, escapeHtml, extractText } from './html';
 import { parsePageLink, renderLink } from './pageLinks';
 
 const MIN_SECTIONS_FOR_NAVIGATION = 3;
+/** A parameter's summary and its table of facts would only add noise to a search. */
+const REPEATED_TEXT_PATTERN = /<small>[^<]*<\/small>|<dl>.*?<\/dl>/g;
 const LICENCE_URL = 'https://creativecommons.org/licenses/by/4.0/';
 
 export interface PageSection {
@@ -54,7 +57,7 @@ export function renderTopic(content: TopicContent): HelpTopic {
     related: links
       .map(({ href }) => parsePageLink(href))
       .flatMap((link) => (link?.kind === 'topic' ? link.topicId : [])),
-    searchText: `${name} ${synopsis} ${extractText(sectionsHtml)}`,
+    searchText: `${name} ${synopsis} ${extractText(sectionsHtml.replace(REPEATED_TEXT_PATTERN, ''))}`,
     html:
       `<header><h1>${escapeHtml(synopsis || name)}</h1>${renderTags(content)}</header>` +
       `${renderNavigation(sections)}<main>${sectionsHtml}</main>${renderCredit(content.sourceUrl)}`,
