@@ -10,6 +10,7 @@ import { filterServers } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
 
+import { ListCell } from './ListCell';
 import { AppText } from './ui/AppText';
 import { EmptyState } from './ui/EmptyState';
 import { IconTile } from './ui/IconTile';
@@ -81,6 +82,7 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
           <SearchField placeholder="Search servers" value={searchText} onChangeText={setSearchText} />
           <FlashList
             data={items}
+            CellRendererComponent={ListCell}
             keyExtractor={({ server }) => server.id}
             renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
             keyboardShouldPersistTaps="handled"

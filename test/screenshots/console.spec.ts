@@ -82,3 +82,17 @@ test('console host keys', async ({ app, page }) => {
   await app.pressButton('Compare fingerprints');
   await captureScreen(page, 'console-host-key-changed');
 });
+
+test('console with real PowerShell', async ({ app, page }) => {
+  await consoleScreen.connect('This computer');
+  await consoleScreen.run('Get-Item $PSHOME, $HOME');
+  await consoleScreen.run("Write-Host 'All good' -ForegroundColor Green; Write-Warning 'Low disk'\n1 / 0");
+  await consoleScreen.input.fill('Get-ChildItem -Path /var/log -Recurse | Where-Object Length -gt 1MB');
+  await captureScreen(page, 'console-real');
+  await consoleScreen.run('1..300');
+  await consoleScreen.output.hover();
+  await page.mouse.wheel(0, -300);
+  await expect(page.getByRole('button', { name: 'Jump to latest' })).toBeVisible();
+  await app.fillField('Command', '');
+  await captureScreen(page, 'console-scrolled');
+});

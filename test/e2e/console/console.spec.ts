@@ -87,6 +87,18 @@ test.describe('with a fake session', () => {
     }
   });
 
+  test('ignores layout events that arrive after their rows were cleared', async ({ page }) => {
+    // The browser build reports layouts from a timer, so pausing the clock holds them back.
+    await page.clock.install();
+    await page.clock.pauseAt(Date.now() + 60_000);
+    await consoleScreen.run('Get-Service');
+    await consoleScreen.run('Clear-Host');
+
+    await page.clock.runFor(1000);
+
+    await expect(consoleScreen.output.getByText('Spooler')).toHaveCount(0);
+  });
+
   test('finds a line far up in the output', async ({ app }) => {
     await consoleScreen.run('1..60000');
 

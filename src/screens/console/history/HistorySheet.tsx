@@ -2,6 +2,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
+import { ListCell } from '@/components/ListCell';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -70,6 +71,7 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
         <SearchField placeholder="Search history" value={searchText} onChangeText={setSearchText} />
         <FlashList
           data={entries.filter((entry) => entry.command.toLowerCase().includes(term))}
+          CellRendererComponent={ListCell}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) => (
             <HistoryRow

@@ -4,6 +4,7 @@ import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'r
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 
+import { ListCell } from '@/components/ListCell';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -150,6 +151,7 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
         aria-live="off"
         tabIndex={0}
         data={rows}
+        CellRendererComponent={ListCell}
         keyExtractor={(line) => String(line.id)}
         getItemType={(line) => line.kind}
         renderItem={({ item, index }) => renderRow(item, index)}
