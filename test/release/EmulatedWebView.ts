@@ -1,4 +1,4 @@
-import { readdirSync } from 'node:fs';
+import { copyFileSync, mkdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { pathToFileURL } from 'node:url';
 
@@ -13,6 +13,25 @@ interface NativeActionMessage {
 
 type NativeActions = Record<string, (...actionArguments: never[]) => unknown>;
 
+interface ExportMetadata {
+  fileMetadata: { ios: { assets: { path: string; ext: string }[] } };
+}
+
+/** Lays the export's assets out as a phone stores them: in one directory, by hash. Returns the path of the page. */
+export function installEditorPage(): string {
+  const directory = path.join(RELEASE_DIRECTORY, '..', 'installed-release');
+  const metadata = JSON.parse(readFileSync(path.join(RELEASE_DIRECTORY, 'metadata.json'), 'utf8')) as ExportMetadata;
+  mkdirSync(directory, { recursive: true });
+  const filePaths = metadata.fileMetadata.ios.assets.map((asset) => {
+    const filePath = path.join(directory, `${path.parse(asset.path).name}.${asset.ext}`);
+    copyFileSync(path.join(RELEASE_DIRECTORY, asset.path), filePath);
+    return filePath;
+  });
+  const pagePath = filePaths.find((filePath) => filePath.endsWith('.html'));
+  if (!pagePath) throw new Error(`${RELEASE_DIRECTORY} has no DOM component page`);
+  return pagePath;
+}
+
 /**
  * The native half of Expo's DOM component bridge, as expo/src/dom/webview-wrapper.tsx implements it. The page is loaded
  * from a file, and every value crosses as JSON text.
@@ -23,16 +42,14 @@ export class EmulatedWebView {
     private readonly actions: NativeActions,
   ) {}
 
-  async loadPage(props: object) {
+  async loadPage(pagePath: string, props: object) {
     const injectedObject = { EXPO_DOM_HOST_OS: 'ios', initialProps: this.marshalProps(props) };
     await this.page.exposeFunction('postToNative', (json: string) => this.handleMessage(json));
     await this.page.addInitScript(`window.ReactNativeWebView = {
       postMessage: (json) => void postToNative(json),
       injectedObjectJson: () => ${JSON.stringify(JSON.stringify(injectedObject))},
     }`);
-    const pageDirectory = path.join(RELEASE_DIRECTORY, 'www.bundle');
-    const [fileName = ''] = readdirSync(pageDirectory).filter((name) => name.endsWith('.html'));
-    await this.page.goto(pathToFileURL(path.join(pageDirectory, fileName)).href);
+    await this.page.goto(pathToFileURL(pagePath).href);
   }
 
   sendProps(props: object) {

@@ -8,20 +8,19 @@ import { createScriptsStore } from '@/stores/scriptsStore';
 import { LAUNCH_OPTIONS, PHONE_VIEWPORT } from '@test/support/browserOptions';
 import { MemoryKeyValueStore } from '@test/support/MemoryKeyValueStore';
 
-import { EmulatedWebView } from './EmulatedWebView';
-import { exportRelease } from './exportRelease';
+import { EmulatedWebView, installEditorPage } from './EmulatedWebView';
 
-const EXPORT_TIMEOUT_MS = 600_000;
 /** Each part breaks a bridge that builds JavaScript by concatenation. */
 const BODY = 'Get-Item "C:\\Users`n${x}" # </script> 😀\u2028\r\n';
 
 const expectEventually = expectPage.configure({ timeout: 20_000 });
 let browser: Browser;
+let pagePath: string;
 
 beforeAll(async () => {
-  exportRelease();
+  pagePath = installEditorPage();
   browser = await chromium.launch(LAUNCH_OPTIONS);
-}, EXPORT_TIMEOUT_MS);
+});
 
 afterAll(() => browser.close());
 
@@ -41,7 +40,7 @@ async function openEditorPage() {
     listCommandNames: () => ['Get-Service'],
     listParameters: () => [],
   });
-  await webView.loadPage({ fontSize: 13, isWrapped: false });
+  await webView.loadPage(pagePath, { fontSize: 13, isWrapped: false });
   const content = page.getByRole('textbox', { name: 'Script text' });
   await content.press('Control+End');
   return { page, content, webView, getBody, sendRequest };

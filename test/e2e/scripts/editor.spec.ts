@@ -1,5 +1,6 @@
 import { MAX_SCRIPT_BYTES } from '@/constants/limits';
 
+import { ReferenceDriver } from '../support/ReferenceDriver';
 import { expect, test } from './scriptFixtures';
 
 const SIGNED_SCRIPT = 'Get-Date\n\r\n# SIG # Begin signature block\r\n# MIIF\r\n# SIG # End signature block\r\n';
@@ -123,4 +124,42 @@ test('a new script is shared with one UTF-8 BOM', async ({ page, scripts }) => {
   await page.keyboard.insertText('"done ✓"');
 
   expect(await scripts.shareScript()).toEqual(Buffer.from('\uFEFF"done ✓"'));
+});
+
+test.describe('with the reference downloaded', () => {
+  test.beforeEach(async ({ app, scripts }) => {
+    await new ReferenceDriver(app).download();
+    await app.openTab('Scripts');
+    await scripts.createBlankScript();
+  });
+
+  test('a tap on a suggestion completes a parameter', async ({ page, scripts }) => {
+    await page.keyboard.type('Get-Service -Na');
+
+    await page.getByRole('option', { name: /^-Name/ }).click();
+
+    await expect(scripts.lines).toHaveText(['Get-Service -Name']);
+  });
+
+  test('the Cmdlet button inserts a command at the cursor', async ({ app, page, scripts }) => {
+    await page.keyboard.type('$a = ');
+    await app.pressButton('Cmdlet');
+    await page.getByRole('dialog').getByRole('searchbox').fill('Get-Service');
+    await page
+      .getByRole('dialog')
+      .getByRole('button', { name: /^Get-Service/ })
+      .click();
+
+    await app.pressButton('Insert');
+
+    await expect(scripts.lines).toHaveText(['$a = Get-Service']);
+  });
+
+  test('help opens the page of the cmdlet at the cursor', async ({ page, scripts }) => {
+    await page.keyboard.insertText('get-service spooler');
+
+    await scripts.chooseMenuItem('Help for get-service');
+
+    await expect(page.getByRole('heading', { name: 'Get-Service', exact: true })).toBeVisible();
+  });
 });

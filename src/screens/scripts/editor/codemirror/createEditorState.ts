@@ -55,6 +55,7 @@ export function createEditorState(document: EditorDocument, host: EditorHost, ap
         override: [createCompletionSource(host)],
         // With nothing selected, Enter starts a new line instead of replacing what was typed.
         selectOnOpen: false,
+        interactionDelay: 0,
         icons: false,
         maxRenderedOptions: 20,
         optionClass: ({ type }) => `completion-${type}`,
