@@ -99,7 +99,7 @@ describe('a page', () => {
 
   it('asks for a server before it uses an example in the Console', async () => {
     const { stores } = await openFirstTopic();
-    await act(() => stores.servers.getState().addServer(createServer({ name: 'Print server' }), undefined));
+    await act(() => stores.servers.getState().addServer(createServer({ name: 'Print server' }), null));
 
     await pressPageLink('console:0');
 
