@@ -3,7 +3,14 @@ import type { SessionPrompt } from '@/services/remote/SessionPrompt';
 
 import { pollUntil } from '../support/pollUntil';
 
-type RecordedSession = Pick<RemoteSession, 'run' | 'runScript' | 'interrupt' | 'queries' | 'close' | 'on'>;
+/** What a RemoteSession and a PowerShellSession have in common. */
+interface RecordedSession extends Pick<RemoteSession, 'run' | 'runScript' | 'interrupt' | 'queries' | 'close'> {
+  on(name: 'stdout' | 'warning' | 'error', listener: (text: string) => void): unknown;
+  on(name: 'clear', listener: () => void): unknown;
+  on(name: 'progress', listener: (update: ProgressUpdate) => void): unknown;
+  on(name: 'prompt', listener: (prompt: SessionPrompt | null) => void): unknown;
+  on(name: 'enteredComputer', listener: (computerName: string | null) => void): unknown;
+}
 
 export interface RecordedResult extends CommandResult {
   /** All text events in order, with their ANSI sequences. */

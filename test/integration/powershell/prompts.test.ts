@@ -8,9 +8,9 @@ describe.each(['7.6', '7.5'] as const)('prompts of PowerShell %s', (powerShellVe
 
   async function answerFields(command: string, values: string[] | null) {
     const pendingResult = shared.recorder.run(command);
-    const { fields, respond } = await shared.recorder.waitForPrompt('fields');
-    respond(values);
-    return { fields, ...(await pendingResult) };
+    const prompt = await shared.recorder.waitForPrompt('fields');
+    prompt.respond(values);
+    return { fields: prompt.fields, ...(await pendingResult) };
   }
 
   it('answers Read-Host', async () => {
@@ -52,9 +52,9 @@ describe.each(['7.6', '7.5'] as const)('prompts of PowerShell %s', (powerShellVe
 
   it('follows the answer to -Confirm', async () => {
     const pendingResult = shared.recorder.run('Set-Variable confirmed 1 -Confirm; Test-Path variable:confirmed');
-    const { choices, respond } = await shared.recorder.waitForPrompt('choice');
+    const prompt = await shared.recorder.waitForPrompt('choice');
 
-    respond(choices.findIndex(({ label }) => label === 'No'));
+    prompt.respond(prompt.choices.findIndex(({ label }) => label === 'No'));
 
     expect((await pendingResult).lines).toEqual(['False']);
   });

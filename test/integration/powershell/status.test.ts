@@ -1,4 +1,6 @@
 import { connectSshSession } from '../support/connectSshSession';
+import { pollUntil } from '../support/pollUntil';
+import { startLinkProxy } from '../support/startLinkProxy';
 import { SessionRecorder } from './SessionRecorder';
 import { setUpSharedSession } from './setUpSharedSession';
 
@@ -96,6 +98,22 @@ describe('Stop', () => {
 
     expect(result.status).toBe('cancelled');
     expect((await run('$x')).lines).toEqual(['7']);
+  });
+
+  it('leaves little output queued on the server when lines are long', async () => {
+    const proxy = await startLinkProxy({ targetPort: shared.server.port, bitsPerSecond: 10_000_000 });
+    const recorder = new SessionRecorder(await connectSshSession({ ...shared.server, port: proxy.port }));
+    const pendingResult = recorder.run(`$bytes = [byte[]]::new(3000); $random = [random]::new()
+      while ($true) { $random.NextBytes($bytes); [convert]::ToBase64String($bytes) }`);
+    await pollUntil(() => recorder.rawText.length > 1_500_000);
+    const lengthAtStop = recorder.rawText.length;
+
+    recorder.session.interrupt();
+    const { rawText } = await pendingResult;
+    await recorder.session.close();
+    await proxy.stop();
+
+    expect(rawText.length - lengthAtStop).toBeLessThan(3_000_000);
   });
 
   it('runs finally blocks and shows their output', async () => {

@@ -3,7 +3,7 @@ export const BATCH_WORKER_SCRIPT = String.raw`
 param($Queue, $HostUI)
 $sliceLength = 65536
 while (-not $Queue.IsCompleted) {
-    if ($Queue.Count -lt 1024 -and -not $Queue.IsAddingCompleted) { [System.Threading.Thread]::Sleep(15) }
+    if ($Queue.Count -lt 512 -and -not $Queue.IsAddingCompleted) { [System.Threading.Thread]::Sleep(15) }
     $count = $Queue.Count
     if ($count -eq 0) { continue }
     $lines = [System.Linq.Enumerable]::ToArray([System.Linq.Enumerable]::Take($Queue.GetConsumingEnumerable(), $count))

@@ -35,12 +35,18 @@ function Send-Text([string[]] $Lines) {
             $Host.UI.WriteLine($text)
             return
         }
-        $script:queue = [System.Collections.Concurrent.BlockingCollection[string]]::new(4096)
+        $script:queue = [System.Collections.Concurrent.BlockingCollection[string]]::new(2048)
         $run.Worker = [powershell]::Create([initialsessionstate]::CreateDefault2())
         $null = $run.Worker.AddScript($batchWorkerScript).AddArgument($script:queue).AddArgument($Host.UI)
         $run.WorkerResult = $run.Worker.BeginInvoke()
     }
     $script:queue.Add($text)
+    # Stop has to wait for whatever is queued. The capacity bounds short lines, and this count bounds long ones.
+    $run.QueuedLength += $text.Length
+    if ($run.QueuedLength -gt 131072) {
+        while ($script:queue.Count -gt 0) { [System.Threading.Thread]::Sleep(1) }
+        $run.QueuedLength = 0
+    }
 }
 
 # A transcript records what reaches Out-Default. It gets the text of records too, but no tag.
@@ -106,7 +112,9 @@ function global:Out-Poshdeck {
     }
     process {
         if (($_ -is [string] -or $_ -is [int]) -and $null -eq $script:formatter) {
-            if ($null -ne $script:queue -and -not $isTranscribing) { $script:queue.Add($_) } else { Send-Text $_ }
+            # Bulk output is mostly short lines, which skip the cost of a function call.
+            if ($null -ne $script:queue -and $_.Length -le 256 -and -not $isTranscribing) { $script:queue.Add($_) }
+            else { Send-Text $_ }
         }
         elseif ($_ -is [System.Management.Automation.ErrorRecord]) { Send-ErrorRecord $_ }
         elseif ($_ -is [System.Management.Automation.InformationRecord]) { Send-InformationRecord $_ }
@@ -152,6 +160,9 @@ function global:Get-PoshdeckResult([int] $ResultId) {
 function global:Clear-Host {
     if ($null -ne $run) { Send-Record 'clear:' }
 }
+
+# Compiles the formatting code while the user is still typing the first command.
+$null = [datetime]::Now | Microsoft.PowerShell.Utility\Out-String
 
 Export-ModuleMember
 `;
