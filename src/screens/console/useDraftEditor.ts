@@ -8,7 +8,7 @@ interface Selection {
   end: number;
 }
 
-export interface DraftEditor {
+interface DraftEditor {
   draft: string;
   /** Set only until the input has moved its cursor after `insertText`. A controlled cursor disturbs typing. */
   requestedSelection: Selection | undefined;

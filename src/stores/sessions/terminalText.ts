@@ -14,7 +14,7 @@ const MAX_ACTIVE_SEQUENCES = 8;
 const MAX_SEQUENCE_LENGTH = 48;
 const TAB_WIDTH = 8;
 
-export interface ParsedRow {
+interface ParsedRow {
   text: string;
   styledText?: string;
   /** The colour sequences that are still in effect at the end of the row. */

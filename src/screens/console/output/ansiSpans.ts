@@ -5,7 +5,7 @@ import { applyOpacity, colors, fonts, syntaxColors } from '@/constants/theme';
 import type { OutputLine } from '@/stores/sessions/SessionOutput';
 import { expandTabs } from '@/stores/sessions/terminalText';
 
-export interface StyledSpan {
+interface StyledSpan {
   text: string;
   style?: TextStyle;
 }
