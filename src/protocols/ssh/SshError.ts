@@ -1,4 +1,4 @@
-export type SshErrorKind =
+type SshErrorKind =
   /** The peer violated the protocol, or a signature or MAC is invalid. */
   | 'protocolViolation'
   | 'noCommonAlgorithm'

@@ -78,6 +78,7 @@ export class SshRemoteSession extends EventEmitter<RemoteSessionEvents> implemen
         rememberedMethod: server.startMethod,
         rsaKeyProvider,
         onInfo: (text) => this.emit('info', text),
+        onClose: (failure) => this.fail(route.failure ?? failure),
       });
       this.assertState('finish connecting', 'connecting');
       timeout.cancel();
@@ -125,7 +126,6 @@ export class SshRemoteSession extends EventEmitter<RemoteSessionEvents> implemen
       if (name === 'info') continue;
       powerShell.on(name, (...values: Parameters<RemoteSessionEvents[typeof name]>) => this.emit(name, ...values));
     }
-    powerShell.on('close', (failure) => this.fail(this.route?.failure ?? failure));
   }
 
   private async runExclusively(run: (powerShell: PowerShellSession) => Promise<CommandResult>): Promise<CommandResult> {

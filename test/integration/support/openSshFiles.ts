@@ -25,7 +25,7 @@ export interface OpenSshOptions {
   pamFactors?: ('password' | 'oneTimeCode')[];
 }
 
-export interface OpenSshSettings extends OpenSshOptions {
+interface OpenSshSettings extends OpenSshOptions {
   directory: string;
   port: number;
   username: string;

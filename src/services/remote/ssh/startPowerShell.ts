@@ -10,7 +10,7 @@ import { PowerShellSession } from '../powershell/PowerShellSession';
 import type { RsaKeyProvider } from '../powershell/RsaKeyRepository';
 import { POWERSHELL_SUBSYSTEM_NAME, START_COMMANDS } from '../powershell/startCommands';
 import type { ConnectionDetails } from '../RemoteSession';
-import { SessionError } from '../SessionFailure';
+import { SessionError, type SessionFailure } from '../SessionFailure';
 import { summarizeServerText } from './serverText';
 
 interface StartOptions {
@@ -18,6 +18,8 @@ interface StartOptions {
   rsaKeyProvider: RsaKeyProvider;
   /** Receives the text that the server writes outside PowerShell's streams, such as a shell profile's output. */
   onInfo(text: string): void;
+  /** The started PowerShell ended. This can precede the resolution of `startPowerShell`. */
+  onClose(failure: SessionFailure): void;
 }
 
 interface StartedPowerShell {
@@ -63,6 +65,7 @@ async function attemptStart(
     stream = await connection.startProgram(createProgramRequest(startMethod), onStderr);
     const powerShell = new PowerShellSession(stream, options.rsaKeyProvider);
     powerShell.on('info', handleText);
+    powerShell.on('close', (failure) => options.onClose(failure));
     const details = await powerShell.open();
     isStarted = true;
     if (startupText !== '') options.onInfo(startupText.endsWith('\n') ? startupText : `${startupText}\n`);
