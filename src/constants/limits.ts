@@ -58,6 +58,8 @@ export const REFERENCE_STALL_TIMEOUT_MS = 30_000;
 export const MAX_HELP_FILE_TOPICS = 5000;
 /** In characters. Applies to one MAML command or provider, and to a whole about or alias file. */
 export const MAX_HELP_TOPIC_SOURCE_LENGTH = 4 * MEGABYTE;
+export const MAX_HELP_PARAMETERS = 1000;
+export const MAX_HELP_PARAMETER_SETS = 200;
 export const MAX_TOPIC_NAME_LENGTH = 300;
 export const MAX_TOPIC_SYNOPSIS_LENGTH = 300;
 

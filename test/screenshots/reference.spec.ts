@@ -51,7 +51,7 @@ test('reference pages', async ({ app, page }) => {
   const topicPage = await reference.openTopic('Get-Service');
   await app.pressButton('Add bookmark');
   await captureScreen(page, 'reference-detail');
-  await topicPage.getByText('-Name', { exact: true }).last().click();
+  await topicPage.locator('summary', { hasText: 'Service names.' }).click();
   await topicPage.getByRole('link', { name: 'Parameters' }).click();
   await captureScreen(page, 'reference-detail-parameters');
   await topicPage.getByRole('link', { name: 'Examples' }).click();

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { MAX_HELP_FILE_BYTES, MAX_HELP_FILE_TOPICS, MAX_XML_DEPTH } from '@/constants/limits';
+import { MAX_HELP_FILE_BYTES, MAX_HELP_FILE_TOPICS, MAX_HELP_PARAMETER_SETS, MAX_XML_DEPTH } from '@/constants/limits';
 import { createMaml, createMamlCommand, WIDGET_MAML } from '@test/support/reference/createMaml';
 
 import { getSampleCommand } from './page/codeSamples';
@@ -206,6 +206,11 @@ describe('an invalid file', () => {
       'a cut file',
       WIDGET_MAML.slice(0, WIDGET_MAML.indexOf('</command:details>')),
       /^Line 6, column \d+: The file ends before 'command:details'/,
+    ],
+    [
+      'too many parameter sets',
+      createMamlCommand({ content: `<syntax>${'<syntaxItem/>'.repeat(MAX_HELP_PARAMETER_SETS + 1)}</syntax>` }),
+      /too many/,
     ],
     ['no commands', '<helpItems/>', /describes no commands/],
     ['another schema', '<help><topic/></help>', /not PowerShell help/],

@@ -102,8 +102,9 @@ function validateTopicCount(topicCount: number): void {
   }
 }
 
-function validateTopicSize({ searchText, ...page }: HelpTopic): void {
-  if (getUtf8ByteLength(JSON.stringify(page)) > MAX_STORED_VALUE_BYTES) {
-    throw new HelpFileError(`The topic ${page.name} is larger than ${formatByteCount(MAX_STORED_VALUE_BYTES)}.`);
+function validateTopicSize(topic: HelpTopic): void {
+  // The search text is stored under a key of its own, and is shorter than the page.
+  if (getUtf8ByteLength(JSON.stringify({ ...topic, searchText: '' })) > MAX_STORED_VALUE_BYTES) {
+    throw new HelpFileError(`The topic ${topic.name} is larger than ${formatByteCount(MAX_STORED_VALUE_BYTES)}.`);
   }
 }

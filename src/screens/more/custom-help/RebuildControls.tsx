@@ -6,7 +6,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ProgressBar } from '@/components/ui/ProgressBar';
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import type { CustomHelpFile } from '@/services/reference/ReferenceRepository';
 import { formatCount } from '@/utils/formatCount';
@@ -62,5 +62,5 @@ export function RebuildControls(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  progress: { minHeight: 48, justifyContent: 'center', gap: spacing.sm },
+  progress: { minHeight: sizes.button, justifyContent: 'center', gap: spacing.sm },
 });

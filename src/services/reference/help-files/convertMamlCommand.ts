@@ -1,3 +1,4 @@
+import { MAX_HELP_PARAMETER_SETS, MAX_HELP_PARAMETERS } from '@/constants/limits';
 import { ALL_PARAMETER_SETS, type ParameterSet } from '@/powershell/CommandMetadata';
 
 import type { HelpTopic } from '../HelpTopic';
@@ -9,6 +10,7 @@ import {
 } from '../page/commandSections';
 import { renderPlainText } from '../page/renderPlainText';
 import { renderCommandHelp } from '../renderCommandHelp';
+import { HelpFileError } from './HelpFileError';
 import { getParagraphs, listFieldValues, readExample, readRelatedLinks } from './mamlText';
 import { findElements, getText, type XmlElement } from './XmlElement';
 
@@ -17,6 +19,10 @@ export function convertMamlCommand(command: XmlElement): HelpTopic | null {
   const name = getText(command, 'details', 'name');
   if (name === '' || name === '-') return null;
   const elementsByName = groupParameterElements(command);
+  const setCount = findElements(command, 'syntax', 'syntaxitem').length;
+  if (elementsByName.size > MAX_HELP_PARAMETERS || setCount > MAX_HELP_PARAMETER_SETS) {
+    throw new HelpFileError('A command in this file has too many parameters or parameter sets.');
+  }
   const parameters = [...elementsByName.values()].map(readParameter);
   return renderCommandHelp(
     {
@@ -96,7 +102,7 @@ function readParameterSets(command: XmlElement, elementsByName: Map<string, XmlE
   const syntaxElements = new Set(findElements(command, 'syntax', 'syntaxitem', 'parameter'));
   const unlistedElements = [...elementsByName.values()]
     .filter((elements) => !elements.some((element) => syntaxElements.has(element)))
-    .flat();
+    .flatMap((elements) => elements.slice(0, 1));
   if (syntaxItems.length === 0) {
     return [{ name: ALL_PARAMETER_SETS, isDefault: true, parameters: readMembers(unlistedElements) }];
   }

@@ -67,15 +67,15 @@ export function splitSections(
 
 export function listLinks(tokens: Token[]): { text: string; href: string }[] {
   const children = tokens.flatMap((token) => token.children ?? []);
-  return children.flatMap((child, index) => {
-    if (child.type !== 'link_open' || child.hidden) return [];
-    const followingTokens = children.slice(index + 1);
-    const textTokens = followingTokens.slice(
-      0,
-      followingTokens.findIndex(({ type }) => type === 'link_close'),
-    );
-    return [{ text: getInlineText(textTokens), href: String(child.attrGet('href')) }];
-  });
+  const links: { text: string; href: string }[] = [];
+  let openIndex = 0;
+  for (const [index, { type, hidden }] of children.entries()) {
+    if (type === 'link_open') openIndex = index;
+    if (type !== 'link_close' || hidden) continue;
+    const href = String(children[openIndex]?.attrGet('href'));
+    links.push({ text: getInlineText(children.slice(openIndex + 1, index)), href });
+  }
+  return links;
 }
 
 function getInlineText(tokens: Token[]): string {

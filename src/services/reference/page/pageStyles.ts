@@ -87,6 +87,7 @@ nav a { flex: none; padding: 0 ${spacing.md}px; font: ${toRem(12)}/${TARGET} ${M
 .syntax span { display: inline-block; max-width: 100%; text-indent: 0 }
 .runnable { display: flex; flex-wrap: wrap; align-items: center; justify-content: flex-end; ${CARD} }
 .sample { flex: 1 1 auto; max-width: 100%; margin: 0; border: 0; white-space: pre-wrap }
+.sample .command, .sample .parameter, .sample .operator, td code { white-space: nowrap }
 .actions { display: flex }
 .actions a { width: ${TARGET}; height: ${TARGET} }
 .copy { background: ${createIconBackground(COPY_ICON_PATH)} }
@@ -125,4 +126,5 @@ blockquote .label { color: ${colors.accent}; letter-spacing: 1.2px }
 table { min-width: 100%; border-collapse: collapse; font-size: ${toRem(13)} }
 th, td { min-width: 88px; padding: ${spacing.sm}px ${spacing.md}px; text-align: left; vertical-align: top }
 td { border-top: ${BORDER} }
+td:last-child { min-width: 160px }
 `;
