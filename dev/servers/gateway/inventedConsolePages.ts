@@ -44,7 +44,7 @@ const STYLE = `<style>
 </style><small>Invented console page of the mock gateway</small>`;
 
 function renderBlocksPage(isEnterHandled: boolean): string {
-  return String.raw`<main><div id="lines"></div></main>
+  return String.raw`<main tabindex="0"><div id="lines"></div></main>
 <textarea id="field" rows="2" aria-label="Command"></textarea>
 <div><button id="submit">Submit</button> <button id="cancel" disabled>Cancel</button> <button id="exit">Exit</button></div>
 <script>
@@ -73,7 +73,7 @@ function renderBlocksPage(isEnterHandled: boolean): string {
 }
 
 function renderTranscriptPage(): string {
-  return String.raw`<main><pre></pre></main>
+  return String.raw`<main tabindex="0"><pre></pre></main>
 <input type="text" aria-label="Command"><input type="button" value="Sign out" onclick="signOut()">
 <script>
   const MAX_TRANSCRIPT_LENGTH = 200000;

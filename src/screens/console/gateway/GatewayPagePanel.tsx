@@ -2,6 +2,7 @@ import { useEffect, type ComponentProps, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { AppText } from '@/components/ui/AppText';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { spacing } from '@/constants/theme';
 import { useServices, useStores } from '@/contexts/AppContext';
@@ -58,7 +59,17 @@ export function GatewayPagePanel({ serverId, pageId, presentation, isCompact }: 
           message: 'Finish signing in on its page. Poshdeck takes over when the console opens.',
         };
       case 'revealed':
-        return { tone: 'info', icon: 'web', title: 'Gateway page', actions: [{ label: 'Hide', onPress: hidePage }] };
+        return {
+          tone: 'info',
+          icon: 'web',
+          title: 'Gateway page',
+          children: !isCompact && (
+            <AppText variant="secondary" color="textSecondary">
+              Ignore lines marked ~
+            </AppText>
+          ),
+          actions: [{ label: 'Hide', onPress: hidePage }],
+        };
       case 'console':
         if (lastRefusal) return { tone: 'error', title: 'Nothing was inserted', message: lastRefusal };
         return {
