@@ -8,7 +8,7 @@ export interface RunspaceEvent {
   text: string;
 }
 
-export interface TlsIdentity {
+interface TlsIdentity {
   cert: string;
   key: string;
 }

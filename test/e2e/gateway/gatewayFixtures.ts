@@ -19,6 +19,7 @@ interface GatewayFixtures {
 
 export const test = baseTest.extend<GatewayFixtures, { pool: RunspacePool }>({
   pool: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const pool = await RunspacePool.start();
       await provide(pool);

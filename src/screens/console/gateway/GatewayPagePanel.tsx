@@ -21,16 +21,18 @@ interface GatewayPagePanelProps {
 }
 
 /** Returns why the session refused to insert the last command, which the hidden output pane would otherwise say. */
-function getLastRefusal({ lines }: SessionOutput): string | undefined {
+function getLastRefusal({ lines }: SessionOutput, connectedAt = ''): string | undefined {
   const lastLine = lines.findLast(({ kind }) => kind !== 'footer');
-  return lastLine?.kind === 'error' ? lastLine.text : undefined;
+  // The output of earlier connections is kept, and its errors were real results.
+  return lastLine?.kind === 'error' && lastLine.at >= Date.parse(connectedAt) ? lastLine.text : undefined;
 }
 
 /** The gateway's own page in place of the output pane and the command line, under a banner that says why. */
 export function GatewayPagePanel({ serverId, pageId, presentation, isCompact }: GatewayPagePanelProps): ReactElement {
   const { pages } = useServices().gateway;
-  const { sessions, toast } = useStores();
-  const lastRefusal = useStore(sessions, (state) => getLastRefusal(selectOutput(state, serverId)));
+  const { servers, sessions, toast } = useStores();
+  const connectedAt = useStore(servers, (state) => state.getServer(serverId)?.lastConnectedAt);
+  const lastRefusal = useStore(sessions, (state) => getLastRefusal(selectOutput(state, serverId), connectedAt));
   const hidePage = (): void => pages.updatePage(pageId, { presentation: 'hidden' });
 
   // Cmdlet and History write to the draft, and the command line that would show it is not on screen.

@@ -4,7 +4,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { useServices } from '@/contexts/AppContext';
 import type { PagePresentation } from '@/services/remote/gateway/GatewayPage';
 
-export interface GatewayPageState {
+interface GatewayPageState {
   pageId: number | null;
   /** `hidden` also for a server without an open gateway page. */
   presentation: PagePresentation;

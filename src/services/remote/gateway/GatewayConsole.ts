@@ -7,7 +7,7 @@ import { MarkedOutputParser, type OutputStream } from './MarkedOutputParser';
 import type { PageDriver } from './PageDriver';
 import { SERVER_FUNCTIONS_LINE } from './serverFunctions';
 
-export type TextListener = (stream: OutputStream, text: string) => void;
+type TextListener = (stream: OutputStream, text: string) => void;
 
 /** Covers what a page could alter: runs of spaces, markup, non-ASCII text, a long line, and output that comes late. */
 const SELF_TEST_TEXT = `a  <b>&amp; ü ${'-'.repeat(60)}`;

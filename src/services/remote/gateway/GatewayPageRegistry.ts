@@ -17,7 +17,7 @@ interface PageFrame {
   height: number;
 }
 
-export interface OpenGatewayPage {
+interface OpenGatewayPage {
   id: number;
   serverId: string;
   presentation: PagePresentation;

@@ -2,7 +2,7 @@ import type { CommandResult } from '../RemoteSession';
 
 export type OutputStream = 'stdout' | 'warning' | 'error';
 
-export interface MarkedOutputListener {
+interface MarkedOutputListener {
   onBegin(): void;
   onText(stream: OutputStream, text: string): void;
   onEnd(result: CommandResult): void;

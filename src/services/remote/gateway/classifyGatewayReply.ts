@@ -9,7 +9,7 @@ export interface GatewayReply {
   errorStatusCode?: number;
 }
 
-export type ReplyClassification =
+type ReplyClassification =
   { kind: 'console' | 'signInForm' | 'savedSessions' | 'unknown' } | { kind: 'failure'; failure: SessionFailure };
 
 const SAVED_SESSIONS_FRAGMENT = 'disconnected sessions are available';
