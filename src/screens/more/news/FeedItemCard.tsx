@@ -5,7 +5,7 @@ import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Panel } from '@/components/ui/Panel';
 import { Touchable } from '@/components/ui/Touchable';
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import type { FeedItem } from '@/services/feeds/feedSchema';
 import { formatRecentTime } from '@/utils/formatRecentTime';
 
@@ -42,16 +42,15 @@ export function FeedItemCard({ item, onOpenLink }: FeedItemCardProps): ReactElem
       )}
     </Panel>
   );
-  if (!canOpenLink) return <View style={styles.item}>{card}</View>;
+  if (!canOpenLink) return card;
   return (
-    <Touchable role="link" onPress={() => onOpenLink(link)} style={styles.item}>
+    <Touchable role="link" onPress={() => onOpenLink(link)}>
       {card}
     </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
-  item: { marginBottom: spacing.sm },
   card: { borderLeftWidth: 3, borderLeftColor: colors.accent },
   socialCard: { borderLeftColor: colors.violet },
   details: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 
 import { OfflineBanner } from '@/components/OfflineBanner';
@@ -8,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { spacing } from '@/constants/theme';
 import { useServices, useStores } from '@/contexts/AppContext';
@@ -62,28 +63,25 @@ export function FeedList({ source }: { source: FeedSource }): ReactElement {
     );
   }
 
+  const items = feed?.items ?? [];
   return (
-    <FlatList
-      tabIndex={0}
-      data={feed?.items}
-      keyExtractor={(item) => item.id}
-      renderItem={({ item }) => <FeedItemCard item={item} onOpenLink={isOnline ? openLink : undefined} />}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          {renderBanner()}
-          {feed && feed.items.length > 0 && (
-            <ListSectionTitle title={feed.title || 'Posts'} count={feed.items.length} />
-          )}
-        </View>
-      }
-      ListEmptyComponent={renderEmptyState()}
+    <ScrollContent
       refreshControl={<PullToRefresh refreshing={isPulling} onRefresh={refreshByPull} />}
       contentContainerStyle={styles.content}
-    />
+    >
+      {renderBanner()}
+      {items.length === 0 ? (
+        renderEmptyState()
+      ) : (
+        <ListSectionTitle title={feed?.title || 'Posts'} count={items.length} />
+      )}
+      {items.map((item) => (
+        <FeedItemCard key={item.id} item={item} onOpenLink={isOnline ? openLink : undefined} />
+      ))}
+    </ScrollContent>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm },
-  header: { gap: spacing.sm, paddingTop: spacing.xs },
+  content: { flexGrow: 1, gap: spacing.sm, paddingTop: spacing.xs },
 });
