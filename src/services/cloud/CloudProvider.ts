@@ -5,7 +5,7 @@ export type CloudProviderId = (typeof CLOUD_PROVIDER_IDS)[number];
 
 export const CLOUD_PROVIDER_NAMES: Record<CloudProviderId, string> = { onedrive: 'OneDrive', dropbox: 'Dropbox' };
 
-export interface CloudIdentity {
+interface CloudIdentity {
   /** The provider's stable identifier of the user. */
   remoteAccountId: string;
   displayLabel: string;

@@ -41,7 +41,7 @@ const entrySchema = z.discriminatedUnion('.tag', [
 const pageSchema = z.object({ entries: z.array(entrySchema), cursor: z.string(), has_more: z.boolean() });
 const errorSchema = z.object({ error_summary: z.string() });
 
-export interface DropboxApiUrls {
+interface DropboxApiUrls {
   apiUrl: string;
   contentUrl: string;
 }

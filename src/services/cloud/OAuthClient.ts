@@ -27,7 +27,7 @@ export type AuthorizationResult =
 /** Shows the sign-in page of the authorization code flow with PKCE. */
 export type RequestAuthorization = (request: AuthorizationRequest) => Promise<AuthorizationResult>;
 
-export interface OAuthConfiguration extends AuthorizationRequest {
+interface OAuthConfiguration extends AuthorizationRequest {
   tokenUrl: string;
 }
 
