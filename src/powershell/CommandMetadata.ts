@@ -41,6 +41,5 @@ export const commandMetadataSchema = z.object({
 });
 
 export type CommandParameter = z.infer<typeof commandParameterSchema>;
-export type ParameterSetMember = z.infer<typeof parameterSetMemberSchema>;
 export type ParameterSet = z.infer<typeof parameterSetSchema>;
 export type CommandMetadata = z.infer<typeof commandMetadataSchema>;

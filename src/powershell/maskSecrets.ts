@@ -5,7 +5,7 @@ export const SECRET_MASK = '****';
 /** Unlike the mask, a number is a literal in every position, so the rules that masked a value find it again. */
 const MASK_PLACEHOLDER = '0000';
 
-export type MaskedValue = Pick<SecretRange, 'start' | 'end' | 'label'>;
+type MaskedValue = Pick<SecretRange, 'start' | 'end' | 'label'>;
 
 /** Replaces each literal secret in `command`, with its quotes, by `****`. */
 export function maskSecrets(command: string): string {

@@ -1,4 +1,4 @@
-export interface DecodedString {
+interface DecodedString {
   /** The text between the delimiters, with escapes resolved. Variables stay as written. */
   text: string;
   /** The index in the literal of each character of `text`, followed by the index of the closing delimiter. */

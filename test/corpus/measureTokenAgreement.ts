@@ -14,7 +14,7 @@ interface ClassifiedSource {
   tokens: ExpectedToken[];
 }
 
-export interface TokenAgreement {
+interface TokenAgreement {
   sourceCount: number;
   tokenCount: number;
   plainWordCount: number;

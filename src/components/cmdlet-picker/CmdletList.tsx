@@ -49,7 +49,6 @@ export function CmdletList({ serverId, searchText, onSearchTextChange, onSelect 
       <FlashList
         // A new list starts at its first row.
         key={searchTerm}
-        tabIndex={0}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}

@@ -57,7 +57,7 @@ async function renderPicker(options: { runQuery?: SessionQueries['runQuery']; se
 
 async function chooseCmdlet(name: string) {
   fireEvent.changeText(await screen.findByLabelText('Search cmdlets'), name);
-  await waitFor(() => expect(screen.queryByLabelText('Copy-Item')).toBeNull());
+  await waitFor(() => expect(screen.queryByLabelText('Copy-Item')).not.toBeOnTheScreen());
   await pressButton(name);
 }
 
@@ -119,7 +119,7 @@ describe('CmdletPicker', () => {
     await chooseCmdlet('Get-Service');
     await setParameter('Name', 'spooler');
     await pressButton('Close');
-    await waitFor(() => expect(screen.queryByLabelText('Name value')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Name value')).not.toBeOnTheScreen());
     await pressButton('Open');
 
     expect(await screen.findByLabelText('Name value')).toHaveDisplayValue('spooler');
