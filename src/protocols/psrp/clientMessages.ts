@@ -32,7 +32,7 @@ export const DEFAULT_BACKGROUND_COLOR = 0;
 /** PowerShell cuts a table at this many columns. The Console scrolls sideways, so it far exceeds the screen. */
 export const BUFFER_WIDTH = 1024;
 /** Scripts size rules and banners by the window. */
-export const WINDOW_WIDTH = 160;
+const WINDOW_WIDTH = 160;
 const WINDOW_HEIGHT = 50;
 
 const AUTOMATION = 'System.Management.Automation';

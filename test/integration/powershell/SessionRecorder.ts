@@ -12,7 +12,7 @@ interface RecordedSession extends Pick<RemoteSession, 'run' | 'runScript' | 'int
   on(name: 'enteredComputer', listener: (computerName: string | null) => void): unknown;
 }
 
-export interface RecordedResult extends CommandResult {
+interface RecordedResult extends CommandResult {
   /** All text events in order, with their ANSI sequences. */
   rawText: string;
   /** The non-empty lines of `rawText`, without ANSI sequences. */

@@ -7,6 +7,7 @@ export function encodeClixml(value: ClixmlValue): string {
 
 class ClixmlEncoder {
   private nextRefId = 0;
+  private readonly refIdsByTypeElements = new Map<string, number>();
 
   encodeValue(value: ClixmlValue, name?: string): string {
     const attributes = name === undefined ? '' : ` N="${escapeText(name)}"`;
@@ -16,15 +17,12 @@ class ClixmlEncoder {
     if (typeof value === 'number') return encodeElement(getNumberTagName(value), String(value), attributes);
     if (value.kind === 'primitive') return encodeElement(value.tagName, escapeText(value.text), attributes);
     const refId = this.nextRefId++;
-    return encodeElement('Obj', this.encodeObjectContent(value, refId), `${attributes} RefId="${refId}"`);
+    return encodeElement('Obj', this.encodeObjectContent(value), `${attributes} RefId="${refId}"`);
   }
 
-  private encodeObjectContent(object: ClixmlObject, refId: number): string {
+  private encodeObjectContent(object: ClixmlObject): string {
     let xml = '';
-    if (object.typeNames) {
-      const typeElements = object.typeNames.map((typeName) => encodeElement('T', escapeText(typeName)));
-      xml += encodeElement('TN', typeElements.join(''), ` RefId="${refId}"`);
-    }
+    if (object.typeNames) xml += this.encodeTypeNames(object.typeNames);
     if (object.displayText !== undefined) xml += encodeElement('ToString', escapeText(object.displayText));
     if (object.baseValue !== undefined) xml += this.encodeValue(object.baseValue);
     if (object.items) xml += encodeElement('LST', object.items.map((item) => this.encodeValue(item)).join(''));
@@ -37,6 +35,16 @@ class ClixmlEncoder {
     if (object.adaptedProperties) xml += encodeElement('Props', this.encodeProperties(object.adaptedProperties));
     if (object.extendedProperties) xml += encodeElement('MS', this.encodeProperties(object.extendedProperties));
     return xml;
+  }
+
+  /** Repeated type names would be most of the message that starts a command. */
+  private encodeTypeNames(typeNames: string[]): string {
+    const typeElements = typeNames.map((typeName) => encodeElement('T', escapeText(typeName))).join('');
+    const earlierRefId = this.refIdsByTypeElements.get(typeElements);
+    if (earlierRefId !== undefined) return `<TNRef RefId="${earlierRefId}" />`;
+    const refId = this.refIdsByTypeElements.size;
+    this.refIdsByTypeElements.set(typeElements, refId);
+    return encodeElement('TN', typeElements, ` RefId="${refId}"`);
   }
 
   private encodeProperties(properties: Map<string, ClixmlValue>): string {

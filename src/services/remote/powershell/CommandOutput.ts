@@ -12,7 +12,7 @@ import { OutputDecoder } from './OutputDecoder';
 import type { SessionEmitter } from './PowerShellSessionEvents';
 import { ProgressCoalescer } from './ProgressCoalescer';
 
-export interface StatusRecord {
+interface StatusRecord {
   /** `$?` after the last statement. */
   succeeded: boolean;
   /** Zero when no native program or script file set one. */

@@ -1,4 +1,4 @@
-export interface OutputListener {
+interface OutputListener {
   onText(text: string): void;
   onRecord(kind: string, payload: string): void;
 }

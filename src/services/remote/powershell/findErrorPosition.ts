@@ -7,7 +7,7 @@ export interface SubmittedSource {
 }
 
 /** What the output module reports about an error. */
-export interface ErrorDetails {
+interface ErrorDetails {
   line: number;
   column: number;
   lineText: string;
