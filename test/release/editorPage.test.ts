@@ -32,7 +32,7 @@ async function openEditorPage() {
   await loadScript();
 
   const page = await browser.newPage({ viewport: PHONE_VIEWPORT, offline: true });
-  const sendRequest = jest.fn();
+  const sendRequest = jest.fn<void, [string]>();
   const webView = new EmulatedWebView(page, {
     loadDocument: getDocument,
     reportUpdate: applyUpdate,

@@ -1,6 +1,7 @@
+import { Text } from '@codemirror/state';
 import { createStore, type StoreApi } from 'zustand';
 
-import { DRAFT_SAVE_DELAY_MS } from '@/constants/limits';
+import { DRAFT_SAVE_DELAY_MS, DRAFT_SAVE_DELAY_PER_CHARACTER_MS } from '@/constants/limits';
 import { hasSignatureBlock } from '@/services/scripts/hasSignatureBlock';
 import { getFirstLineEnding, normalizeLineEndings, restoreLineEndings } from '@/services/scripts/lineEndings';
 import type { ScriptDraft } from '@/services/storage/ScriptRepository';
@@ -15,7 +16,7 @@ import { measureEditorText } from './measureEditorText';
 interface SavedVersion {
   script: Script;
   body: string;
-  text: string;
+  text: Text;
 }
 
 type EditorPhase =
@@ -56,7 +57,8 @@ export type EditorStore = StoreApi<EditorState>;
 export function createEditorStore(scripts: ScriptsStore, scriptId: string): EditorStore {
   const { readScript, readDraft, saveDraft, discardDraft, saveScript } = scripts.getState();
   let saved: SavedVersion | null = null;
-  let text = '';
+  // A rope, so that a keystroke neither copies nor compares the whole script.
+  let text = Text.empty;
   let draftTimer: ReturnType<typeof setTimeout> | null = null;
   let pendingSave: Promise<unknown> = Promise.resolve();
 
@@ -67,15 +69,16 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
     }
 
     function setSavedVersion(script: Script, body: string): SavedVersion {
-      saved = { script, body, text: normalizeLineEndings(body) };
+      saved = { script, body, text: createText(normalizeLineEndings(body)) };
       set({ isSigned: hasSignatureBlock(body) });
       return saved;
     }
 
-    function setText(newText: string): void {
+    function setText(newText: Text): void {
       text = newText;
-      set({ isModified: text !== getSavedVersion().text });
-      draftTimer ??= setTimeout(get().flushDraft, DRAFT_SAVE_DELAY_MS);
+      set({ isModified: !text.eq(getSavedVersion().text) });
+      const delayMs = DRAFT_SAVE_DELAY_MS + Math.floor(text.length * DRAFT_SAVE_DELAY_PER_CHARACTER_MS);
+      draftTimer ??= setTimeout(get().flushDraft, delayMs);
     }
 
     function reloadDocument(): void {
@@ -96,7 +99,9 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
           text = setSavedVersion(script, body).text;
           // Storage reports a damaged draft itself, and it must not lock the user out of the script.
           const draft = await readDraft(scriptId).catch(() => null);
-          set({ phase: draft && draft.text !== text ? { name: 'draftOffered', draft } : { name: 'editing' } });
+          set({
+            phase: draft && draft.text !== text.toString() ? { name: 'draftOffered', draft } : { name: 'editing' },
+          });
         } catch (error) {
           set({ phase: { name: 'failed', message: getUserMessage(error, 'Nothing was deleted. Try again.') } });
         }
@@ -105,7 +110,7 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
       answerDraftOffer(answer) {
         const { phase } = get();
         if (phase.name !== 'draftOffered') return;
-        setText(answer === 'restore' ? phase.draft.text : text);
+        setText(answer === 'restore' ? createText(phase.draft.text) : text);
         get().flushDraft();
         set({ phase: { name: 'editing' } });
       },
@@ -113,8 +118,9 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
       getDocument() {
         const { script, body } = getSavedVersion();
         const format = { encodingName: script.encoding.name, lineEndingLength: getFirstLineEnding(body).length };
-        const byteCount = get().isModified ? measureEditorText(text, format) : script.byteCount;
-        return { ...format, text, byteCount, cursorOffset: get().status?.selectionTo ?? 0 };
+        const content = text.toString();
+        const byteCount = get().isModified ? measureEditorText(content, format) : script.byteCount;
+        return { ...format, text: content, byteCount, cursorOffset: get().status?.selectionTo ?? 0 };
       },
 
       applyUpdate(changes, status) {
@@ -124,14 +130,14 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
 
       getBody() {
         const { body } = getSavedVersion();
-        return get().isModified ? restoreLineEndings(text, body) : body;
+        return get().isModified ? restoreLineEndings(text.toString(), body) : body;
       },
 
       getPaddedSelection() {
         const { selectionFrom = 0, selectionTo = 0 } = get().status ?? {};
-        const precedingLines = text.slice(0, selectionFrom).split('\n');
-        const indentation = ' '.repeat(precedingLines.at(-1)?.length ?? 0);
-        return '\n'.repeat(precedingLines.length - 1) + indentation + text.slice(selectionFrom, selectionTo);
+        const line = text.lineAt(selectionFrom);
+        const padding = '\n'.repeat(line.number - 1) + ' '.repeat(selectionFrom - line.from);
+        return padding + text.sliceString(selectionFrom, selectionTo);
       },
 
       async saveScript(newEncoding) {
@@ -155,7 +161,7 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
         if (draftTimer === null) return;
         clearTimeout(draftTimer);
         draftTimer = null;
-        (get().isModified ? saveDraft(scriptId, text) : discardDraft(scriptId)).then(
+        (get().isModified ? saveDraft(scriptId, text.toString()) : discardDraft(scriptId)).then(
           () => set({ hasDraftFailed: false }),
           () => set({ hasDraftFailed: true }),
         );
@@ -174,12 +180,14 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
   });
 }
 
-function applyTextChanges(text: string, changes: TextChange[]): string {
-  let changedText = '';
-  let offset = 0;
-  for (const { from, to, insertedText } of changes) {
-    changedText += text.slice(offset, from) + insertedText;
-    offset = to;
-  }
-  return changedText + text.slice(offset);
+function createText(content: string): Text {
+  return Text.of(content.split('\n'));
+}
+
+/** Applies the last change first, which keeps the offsets of the earlier ones valid. */
+function applyTextChanges(text: Text, changes: TextChange[]): Text {
+  return changes.reduceRight(
+    (result, { from, to, insertedText }) => result.replace(from, to, createText(insertedText)),
+    text,
+  );
 }
