@@ -36,8 +36,9 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
       .catch((error: unknown) => showError(error, 'Could not save the bookmark.'));
   }
 
-  function renderContent(): ReactElement {
-    if (isLoaded && !entry) {
+  function renderContent(): ReactElement | null {
+    if (!isLoaded) return <LoadingPlaceholder />;
+    if (!entry) {
       const nextStep = isDownloaded
         ? 'You can add its help file under More > Custom help.'
         : 'Download the reference to read about the core cmdlets.';
@@ -56,7 +57,7 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
       );
     }
     if (page === 'damaged') {
-      const isCustom = entry?.source === 'custom';
+      const isCustom = entry.source === 'custom';
       const nextStep = isCustom ? 'Rebuild the cache under More > Custom help.' : 'Update the reference to repair it.';
       return (
         <EmptyState icon="alert-circle-outline" color="error" title="This page is damaged" message={nextStep}>
@@ -64,7 +65,8 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
         </EmptyState>
       );
     }
-    return page ? <TopicPageView page={page} anchor={anchor} /> : <LoadingPlaceholder />;
+    // One record is read within the screen's transition, so a skeleton would only flash.
+    return page && <TopicPageView page={page} anchor={anchor} />;
   }
 
   return (

@@ -39,7 +39,7 @@ body {
 h1, h3, h4, h5, h6, strong, b, th { color: ${colors.textPrimary}; font-weight: 600 }
 h1 { margin: 0 0 ${spacing.sm}px; font-size: ${toRem(17)}; font-weight: 400; line-height: 1.4 }
 h2 {
-  display: flex; align-items: center; gap: ${spacing.sm}px; margin: ${spacing.lg}px 0 ${spacing.md}px;
+  display: flex; align-items: center; gap: ${spacing.sm}px; margin: 0 0 ${spacing.md}px;
   color: ${colors.textMuted}; ${LABEL}; letter-spacing: 2px; text-transform: uppercase;
 }
 h2::before { content: ''; flex: none; width: 6px; height: 6px; border-radius: 3px; background: ${colors.accent} }
@@ -47,7 +47,9 @@ h2::after { content: ''; flex: 1; height: 1px; background: ${colors.border} }
 h3, h4, h5, h6 { margin: 20px 0 ${spacing.sm}px; font-size: ${toRem(15)} }
 h4, h5, h6 { font-size: ${toRem(14)} }
 h2 + h3 { margin-top: 0 }
-section + section { margin-top: ${spacing.xl}px }
+/* Skips the layout of sections that are off screen. Without scroll anchoring, their estimated heights would make the page jump. */
+@supports (overflow-anchor: auto) { section { content-visibility: auto; contain-intrinsic-size: auto 1200px } }
+section { margin-top: ${spacing.lg}px }
 p, ul, ol, pre, blockquote, .table, .syntax, .runnable { margin: 0 0 ${spacing.md}px }
 ul, ol { padding-left: ${spacing.xl}px }
 li { margin-bottom: ${spacing.xs}px }
@@ -98,14 +100,13 @@ ${Object.entries(syntaxColors)
 
 summary { min-height: ${TARGET}; list-style: none; cursor: pointer }
 summary::-webkit-details-marker { display: none }
-.more { margin: -${spacing.sm}px 0 -${spacing.lg}px }
-.more[open] { margin-bottom: 0 }
+.more { margin-top: -${spacing.md}px }
 .more summary { display: flex; align-items: center; gap: ${spacing.md}px; color: ${colors.accent}; font: ${toRem(12)} ${MONO} }
 .more summary::after, .parameters summary::after {
   content: ''; width: 7px; height: 7px; border: solid; border-width: 0 1.5px 1.5px 0; transform: translateY(-2px) rotate(45deg);
 }
 details[open] > summary::after { transform: translateY(2px) rotate(225deg) }
-.parameters { padding: 0 ${spacing.md}px; ${CARD}; font-size: ${toRem(14)} }
+.parameters { margin-bottom: ${spacing.md}px; padding: 0 ${spacing.md}px; ${CARD}; font-size: ${toRem(14)} }
 .parameters details + details { border-top: ${BORDER} }
 .parameters summary { position: relative; display: flex; flex-wrap: wrap; justify-content: space-between; gap: 2px ${spacing.md}px; padding: ${spacing.md}px 20px ${spacing.md}px 0; overflow-wrap: anywhere }
 .parameters summary::after { position: absolute; top: 18px; right: 2px; color: ${colors.textMuted} }
