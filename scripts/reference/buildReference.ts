@@ -16,7 +16,8 @@ interface BuildOptions {
 
 export async function buildReference(options: BuildOptions): Promise<{ topicCount: number; byteCount: number }> {
   const { outputFile } = options;
-  const sourceDirectory = options.sourceDirectory ?? (process.env.POWERSHELL_DOCS_DIRECTORY || (await downloadDocs()));
+  const configuredDirectory = process.env.POWERSHELL_DOCS_DIRECTORY as string | undefined;
+  const sourceDirectory = options.sourceDirectory ?? (configuredDirectory || (await downloadDocs()));
   const topics = await convertDocs(sourceDirectory);
   if (topics.length === 0) throw new Error(`sourceDirectory ${sourceDirectory} has no topics`);
   const bytes = Buffer.from(JSON.stringify(topics));

@@ -4,7 +4,7 @@ export type ListItem =
   | { type: 'heading'; key: string; title: string; count: number }
   | { type: 'topic'; key: string; entry: TopicEntry; excerpt?: string };
 
-export const BOOKMARKS_TITLE = 'Bookmarks';
+const BOOKMARKS_TITLE = 'Bookmarks';
 
 /** Bookmarks first, then every entry under its first letter. */
 export function createIndexedItems(entries: TopicEntry[], bookmarkIds: string[]): ListItem[] {

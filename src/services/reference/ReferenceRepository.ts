@@ -43,8 +43,8 @@ const customHelpFileSchema = z.object({
 const indexChunkSchema = z.array(topicEntrySchema);
 const searchRecordSchema = z.object({ id: z.string(), searchText: z.string() });
 
-export type TopicSet = z.infer<typeof topicSetSchema>;
-export type StandardReference = z.infer<typeof standardReferenceSchema>;
+type TopicSet = z.infer<typeof topicSetSchema>;
+type StandardReference = z.infer<typeof standardReferenceSchema>;
 export type CustomHelpFile = z.infer<typeof customHelpFileSchema>;
 
 /**

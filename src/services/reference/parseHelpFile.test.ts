@@ -317,7 +317,7 @@ SEE ALSO
 describe('an alias file', () => {
   it.each([
     ['Export-Alias', '# Alias File\n"ll","Get-ChildItem","Long, with "all"","ReadOnly, AllScope"'],
-    ['Export-Alias saved by a spreadsheet', '# Alias File;;;\nll;Get-ChildItem;;None'],
+    ['Export-Alias saved by a spreadsheet', 'sep=;\n# Alias File;;;\n;;;\nll;Get-ChildItem;;None'],
     [
       'Export-Alias -As Script',
       'set-alias -Name:"ll" -Value:"Get-ChildItem" -Description:"Long, with "all"" -Option:"None"',

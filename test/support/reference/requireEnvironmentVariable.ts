@@ -1,5 +1,7 @@
+import { env } from 'node:process';
+
 export function requireEnvironmentVariable(name: 'POWERSHELL_DOCS_DIRECTORY' | 'HELP_FILES_DIRECTORY') {
-  const value = process.env[name];
-  if (!value) throw new Error(`Environment variable ${name} is not set`);
+  const value: unknown = env[name];
+  if (typeof value !== 'string' || value === '') throw new Error(`Environment variable ${name} is not set`);
   return value;
 }

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { HelpFileError } from './HelpFileError';
 
-export interface AliasDefinition {
+interface AliasDefinition {
   name: string;
   definition: string;
   description?: string;
@@ -13,6 +13,8 @@ interface NumberedLine {
   lineNumber: number;
 }
 
+/** A comment, a blank line, or the empty row and `sep=` line that a spreadsheet adds. */
+const IGNORED_LINE_PATTERN = /^\s*"?#|^[,;"\s]*$|^sep=.$/;
 const ALIAS_COMMAND_PATTERN = /^\s*(?:Set|New)-Alias\s/i;
 const ARGUMENT_PATTERN = /(?:-(\w+)(?::|\s+(?=[^\s-])))?("(?:[^"]|"(?!\s+-\w|\s+["'\w]|\s*(?:#|$)))*"|'[^']*'|\S+)/g;
 
@@ -21,12 +23,12 @@ export function parseAliasText(text: string): AliasDefinition[] | null {
   const lines = text
     .split('\n')
     .map((line, index) => ({ text: line.trimEnd(), lineNumber: index + 1 }))
-    .filter((line) => line.text !== '' && !/^\s*"?#/.test(line.text));
+    .filter((line) => !IGNORED_LINE_PATTERN.test(line.text));
   const firstLine = lines[0]?.text ?? '';
   if (lines.some((line) => ALIAS_COMMAND_PATTERN.test(line.text))) return parseScript(lines);
   const ruleIndex = lines.findIndex((line) => /^ *-{2,}(?: +-+)+$/.test(line.text));
   if (ruleIndex > 0) return parseTable(lines, ruleIndex);
-  if (/(?:^|[,;\t])"?Definition"?(?:[,;\t]|$)/i.test(firstLine)) return parseCsvWithHeader(lines);
+  if (/(?:^|[,;\t])[" ]{0,4}Definition[" ]{0,4}(?:[,;\t]|$)/i.test(firstLine)) return parseCsvWithHeader(lines);
   if (firstLine.includes('","') || /^"?# Alias File/m.test(text)) return lines.map(parseExportAliasLine);
   return null;
 }
@@ -43,7 +45,12 @@ function parseExportAliasLine({ text, lineNumber }: NumberedLine): AliasDefiniti
   const isAsExported = text.startsWith('"') && text.endsWith('"') && text.includes('","');
   const fields = isAsExported ? text.slice(1, -1).split('","') : (Papa.parse<string[]>(text).data[0] ?? []);
   const [name, definition, ...otherFields] = fields;
-  return requireAlias(lineNumber, name, definition, otherFields.slice(0, -1).join('","'));
+  return requireAlias(
+    lineNumber,
+    name,
+    definition,
+    isAsExported ? otherFields.slice(0, -1).join('","') : otherFields[0],
+  );
 }
 
 /** `Get-Alias | Export-Csv`. */
@@ -52,10 +59,8 @@ function parseCsvWithHeader(lines: NumberedLine[]): AliasDefinition[] {
   const columnIndexes = ['name', 'definition', 'description'].map((columnName) =>
     header.findIndex((title) => title.trim().toLowerCase() === columnName),
   );
-  return rows.flatMap((row, rowIndex) =>
-    row.some(Boolean)
-      ? requireAlias(lines[rowIndex + 1]?.lineNumber ?? 0, ...columnIndexes.map((index) => row[index]))
-      : [],
+  return rows.map((row, rowIndex) =>
+    requireAlias(lines[rowIndex + 1]?.lineNumber ?? 0, ...columnIndexes.map((index) => row[index])),
   );
 }
 

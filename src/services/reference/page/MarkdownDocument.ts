@@ -6,7 +6,7 @@ import { escapeHtml, extractText, renderAlertStart } from './html';
 /** Returns the `href` for a link target, or `null` to show the link's text only. */
 export type LinkResolver = (target: string, linkText: string) => string | null;
 
-export interface MarkdownSection {
+interface MarkdownSection {
   /** The heading's anchor, formed as on GitHub and Microsoft Learn. */
   id: string;
   title: string;

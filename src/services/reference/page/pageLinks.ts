@@ -2,7 +2,7 @@ import { createTopicId } from '../HelpTopic';
 import { escapeHtml } from './html';
 
 /** What a press on a link asks the app to do. A page runs no script, so each action is a URL scheme. */
-export type PageLink =
+type PageLink =
   | { kind: 'topic'; topicId: string; anchor?: string }
   | { kind: 'web'; url: string }
   | { kind: 'copy' | 'console'; sampleIndex: number };
