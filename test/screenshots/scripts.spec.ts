@@ -84,6 +84,7 @@ test('signed script', async ({ page, scripts }) => {
   await scripts.open({ isSeeded: false });
   await scripts.importAndOpenScript(LONG_NAME, 'Get-Date\n\r\n# SIG # Begin signature block\r\n# MIIFuQYJ\r\n');
   await scripts.editor.press('Space');
+  await expect(page.getByText(/^Imported/)).toBeHidden();
   await captureScreen(page, 'editor-signature');
 });
 

@@ -52,6 +52,16 @@ test('replace all treats backslashes and dollar signs as text', async ({ app, pa
   await expect(scripts.lines).toHaveText(['$1\\new', '$1\\new']);
 });
 
+test('find scrolls its match into view', async ({ app, scripts }) => {
+  const filler = 'Get-Date\n'.repeat(200);
+  await scripts.importAndOpenScript('A.ps1', `${filler}needle\n${filler}`);
+  await scripts.editor.press('Control+f');
+
+  await app.fillField('Find', 'needle');
+
+  await expect(scripts.editor.getByText('needle')).toBeInViewport({ ratio: 1 });
+});
+
 test('typing in the find field leaves the script unchanged', async ({ page, scripts }) => {
   await scripts.importAndOpenScript('A.ps1', 'one two');
   await scripts.editor.press('Control+f');

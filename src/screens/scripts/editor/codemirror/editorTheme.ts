@@ -40,7 +40,8 @@ export const editorTheme = EditorView.theme(
       backgroundColor: applyOpacity(colors.warning, 0.3),
       outline: `1px solid ${colors.warning}`,
     },
-    '.cm-panels': { display: 'none' },
+    // Hiding the empty search panel would break the scroll margin that CodeMirror computes from its position.
+    '.cm-panels.cm-panels-bottom': { border: 'none' },
     '.cm-tooltip.cm-tooltip-autocomplete': {
       overflow: 'hidden',
       border: `1px solid ${colors.border}`,
