@@ -10,6 +10,7 @@ import type {
   ScriptRun,
   SessionQueries,
   SessionState,
+  SignInGuard,
 } from '@/services/remote/RemoteSession';
 import { SessionError, type SessionFailure } from '@/services/remote/SessionFailure';
 import type { SessionPrompt } from '@/services/remote/SessionPrompt';
@@ -35,6 +36,7 @@ export class FakeRemoteSession extends EventEmitter<RemoteSessionEvents> impleme
   queries: SessionQueries | null = null;
   /** The arguments of `connect`, `run` and `runScript`, for assertions. */
   connection: { server: Server; secret: string; jumpHosts: JumpHost[] } | null = null;
+  hasSentSecret = false;
   readonly commands: string[] = [];
   readonly scripts: ScriptRun[] = [];
 
@@ -46,13 +48,21 @@ export class FakeRemoteSession extends EventEmitter<RemoteSessionEvents> impleme
     super();
   }
 
-  async connect(server: Server, secret: string, jumpHosts: JumpHost[] = []): Promise<ConnectionDetails> {
+  async connect(
+    server: Server,
+    secret: string,
+    jumpHosts: JumpHost[] = [],
+    guard?: SignInGuard,
+  ): Promise<ConnectionDetails> {
     this.connection = { server, secret, jumpHosts };
     this.setState('connecting');
     try {
       await this.sleep(server.host === 'hang.test' ? CONNECT_TIMEOUT_MS : this.connectDelayMs);
       if (server.host === 'hang.test') throw new SessionError({ kind: 'timeout' });
       if (server.host === 'hostkey.test') await this.verifyHostKey(server);
+      await guard?.beforeSignIn({ server, secret });
+      if (this.isClosed()) throw new SessionError({ kind: 'cancelled' });
+      this.hasSentSecret = true;
       if (server.host === 'refuse.test' || secret === REFUSED_PASSWORD) {
         throw new SessionError({ kind: 'signInRefused' });
       }

@@ -4,6 +4,12 @@ const MEGABYTE = 1024 * KILOBYTE;
 export const CONNECT_TIMEOUT_MS = 15_000;
 export const SEARCH_DEBOUNCE_MS = 150;
 
+export const MAX_PARALLEL_SERVERS = 8;
+/** A run stops sending an unconfirmed password after this many sign-ins that ended without an answer. */
+export const MAX_UNANSWERED_SIGN_INS = 2;
+/** A report keeps this many characters from the end of each server's output. */
+export const MAX_REPORT_OUTPUT_LENGTH = 20_000;
+
 export const MAX_NAME_LENGTH = 40;
 export const MAX_SCRIPT_NAME_LENGTH = 100;
 export const MIN_EDITOR_FONT_SIZE = 10;

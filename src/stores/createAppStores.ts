@@ -15,6 +15,7 @@ import { createCloudAccountsStore, type CloudAccountsStore } from './cloudAccoun
 import { createCommandsStore, type CommandsStore } from './commandsStore';
 import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
+import { createMultiRunStore, type MultiRunStore } from './multi-run/multiRunStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
 import { createReferenceStore } from './reference/createReferenceStore';
 import type { ReferenceStore } from './reference/ReferenceState';
@@ -36,6 +37,7 @@ export interface AppStores {
   history: HistoryStore;
   prompts: PromptsStore;
   sessions: SessionsStore;
+  multiRun: MultiRunStore;
   scripts: ScriptsStore;
   reference: ReferenceStore;
   commands: CommandsStore;
@@ -93,6 +95,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     history,
     prompts,
     sessions,
+    multiRun: createMultiRunStore(servers, sessions),
     scripts,
     reference,
     commands,

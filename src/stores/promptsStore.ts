@@ -8,6 +8,8 @@ export interface EnteredSecret {
   /** A password, or an unencrypted private key in OpenSSH format. */
   secret: string;
   shouldRemember: boolean;
+  /** The user chose to use it for the run's other servers with the same username. */
+  shouldShare?: boolean;
 }
 
 /** Asks for the password or the private key of a server that has none stored, or that refused it. */
@@ -15,6 +17,8 @@ export interface SecretPrompt {
   kind: 'secret';
   server: Server;
   wasRefused: boolean;
+  /** Offers `shouldShare`. */
+  canShare?: boolean;
   respond(answer: EnteredSecret | null): void;
 }
 
@@ -32,7 +36,7 @@ interface PromptsState {
   /** Resolves to `null` when the user cancels or `signal` aborts. */
   requestSecret: (
     server: Server,
-    options?: { wasRefused?: boolean; signal?: AbortSignal },
+    options?: { wasRefused?: boolean; canShare?: boolean; signal?: AbortSignal },
   ) => Promise<EnteredSecret | null>;
   /** Removes the prompt, then calls `respond`. A second answer to the same prompt is ignored. */
   answerPrompt: (promptId: number, respond: () => void) => void;
@@ -68,15 +72,29 @@ export function createPromptsStore(): PromptsStore {
           removePrompt(promptId);
           if (prompt) promptId = enqueuePrompt(serverName, prompt);
         });
+        // Parallel connections through one new jump host each ask about the same key.
+        session.on('hostKeyTrusted', (serverId, { fingerprint }) => {
+          for (const { id, prompt } of get().queue) {
+            if (prompt.kind === 'hostKey' && prompt.jumpServer?.id === serverId && prompt.fingerprint === fingerprint) {
+              get().answerPrompt(id, () => prompt.respond(true));
+            }
+          }
+        });
         session.on('state', (state) => {
           if (state !== 'connecting' && state !== 'running') removePrompt(promptId);
         });
       },
 
-      requestSecret(server, { wasRefused = false, signal } = {}) {
+      requestSecret(server, { wasRefused = false, canShare, signal } = {}) {
         if (signal?.aborted) return Promise.resolve(null);
         return new Promise((resolve) => {
-          const promptId = enqueuePrompt(server.name, { kind: 'secret', server, wasRefused, respond: resolve });
+          const promptId = enqueuePrompt(server.name, {
+            kind: 'secret',
+            server,
+            wasRefused,
+            canShare,
+            respond: resolve,
+          });
           signal?.addEventListener('abort', () => get().answerPrompt(promptId, () => resolve(null)));
         });
       },

@@ -27,7 +27,9 @@ export function HostKeyPromptSheet(props: PromptSheetProps<HostKeyPrompt>): Reac
         </ButtonRow>
       }
     >
-      <PromptSource serverName={serverName} />
+      <PromptSource
+        serverName={prompt.jumpServer ? `${prompt.jumpServer.name}, the jump host of ${serverName}` : serverName}
+      />
       <AppText color="textSecondary">
         This is your first connection to {prompt.host}. Check that this fingerprint matches the server’s before you sign
         in.

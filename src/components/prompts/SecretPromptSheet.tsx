@@ -13,14 +13,15 @@ import type { PromptSheetProps } from './PromptSheetProps';
 
 export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactElement {
   const { prompt, serverName, isVisible, onAnswer, onHidden } = props;
-  const { server, wasRefused } = prompt;
+  const { server, wasRefused, canShare } = prompt;
   const [secret, setSecret] = useState('');
   const [shouldRemember, setShouldRemember] = useState(server.secretRef !== undefined);
+  const [shouldShare, setShouldShare] = useState(false);
   const isKey = server.authMethod === 'key';
   const secretName = isKey ? 'private key' : 'password';
 
   function submitSecret(): void {
-    if (secret !== '') onAnswer({ secret, shouldRemember });
+    if (secret !== '') onAnswer({ secret, shouldRemember, shouldShare });
   }
 
   return (
@@ -53,6 +54,14 @@ export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactE
           value={secret}
           onChangeText={setSecret}
           onSubmitEditing={submitSecret}
+        />
+      )}
+      {canShare && !isKey && (
+        <SwitchRow
+          label="Use for the other servers"
+          description={`Those in this run that need a password for ${server.username}`}
+          value={shouldShare}
+          onChange={setShouldShare}
         />
       )}
       <SwitchRow

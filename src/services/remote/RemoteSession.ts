@@ -13,6 +13,14 @@ export interface JumpHost {
   secret: string;
 }
 
+/** Lets connections that share a password take turns. */
+export interface SignInGuard {
+  /** Awaited once the hop has answered and is trusted, before its secret is sent. Rejects with a SessionError. */
+  beforeSignIn(hop: JumpHost): Promise<void>;
+  /** The hop accepted the secret. It may be omitted for the last hop. */
+  afterSignIn(): void;
+}
+
 export interface ConnectionDetails {
   /** Such as `7.6.1`. */
   powerShellVersion?: string;
@@ -87,7 +95,7 @@ export interface RemoteSession extends Pick<EventEmitter<RemoteSessionEvents>, '
   /** `null` while not connected, and where the transport or the language mode does not allow queries. */
   readonly queries: SessionQueries | null;
   /** Rejects with a SessionError. `jumpHosts` is ordered from the phone to the server. */
-  connect(server: Server, secret: string, jumpHosts?: JumpHost[]): Promise<ConnectionDetails>;
+  connect(server: Server, secret: string, jumpHosts?: JumpHost[], guard?: SignInGuard): Promise<ConnectionDetails>;
   /** Requires the state `connected`. Resolves after the last output event, also when the connection drops. */
   run(command: string): Promise<CommandResult>;
   /** Like `run`, with a syntax check first, a scope of its own and bound parameters. */

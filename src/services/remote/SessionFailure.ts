@@ -9,6 +9,8 @@ interface FailureContext {
 
 type FailureCause =
   | { kind: 'hostKeyChanged'; trustedKey: TrustedHostKey; offeredKey: Omit<TrustedHostKey, 'trustedAt'> }
+  /** The password was not sent, because another server refused it or several did not answer it. */
+  | { kind: 'passwordWithheld'; wasRefused: boolean }
   | {
       kind:
         | 'offline'

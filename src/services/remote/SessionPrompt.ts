@@ -10,6 +10,8 @@ export interface PromptField {
 export interface HostKeyPrompt {
   kind: 'hostKey';
   host: string;
+  /** Present when the key is that of a jump host. */
+  jumpServer?: { id: string; name: string };
   keyType: string;
   fingerprint: string;
   respond(isTrusted: boolean): void;

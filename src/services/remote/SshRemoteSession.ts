@@ -16,6 +16,7 @@ import type {
   ScriptRun,
   SessionQueries,
   SessionState,
+  SignInGuard,
 } from './RemoteSession';
 import { SessionError, type SessionFailure } from './SessionFailure';
 import type { SessionPrompt } from './SessionPrompt';
@@ -54,7 +55,12 @@ export class SshRemoteSession extends EventEmitter<RemoteSessionEvents> implemen
     return this.hasEnded() ? null : (this.powerShell?.queries ?? null);
   }
 
-  async connect(server: Server, secret: string, jumpHosts: JumpHost[] = []): Promise<ConnectionDetails> {
+  async connect(
+    server: Server,
+    secret: string,
+    jumpHosts: JumpHost[] = [],
+    guard?: SignInGuard,
+  ): Promise<ConnectionDetails> {
     this.assertState('connect', 'idle');
     const { connectTimeoutMs = CONNECT_TIMEOUT_MS, rsaKeyProvider } = this.options;
     let isSignedIn = false;
@@ -64,6 +70,10 @@ export class SshRemoteSession extends EventEmitter<RemoteSessionEvents> implemen
     const route = new SshRoute({ server, secret }, jumpHosts, {
       ...this.options,
       askUser: (createPrompt) => timeout.pauseDuring(this.askUser(createPrompt)),
+      guard: guard && {
+        beforeSignIn: (hop) => timeout.pauseDuring(guard.beforeSignIn(hop)),
+        afterSignIn: () => guard.afterSignIn(),
+      },
       onBanner: (text) => this.emit('info', text),
       onHostKeyTrusted: (serverId, hostKey) => this.emit('hostKeyTrusted', serverId, hostKey),
     });

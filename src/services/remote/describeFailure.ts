@@ -11,6 +11,10 @@ const DESCRIPTIONS: Record<SessionFailure['kind'], FailureDescription> = {
   unreachable: { title: 'Could not reach the server', message: 'Check the host and port, and whether you need a VPN.' },
   cancelled: { title: 'Connection cancelled', message: 'Connect again when you are ready.' },
   signInRefused: { title: 'Sign-in refused', message: 'Check the username and enter the password again.' },
+  passwordWithheld: {
+    title: 'Password not tried',
+    message: 'Other servers were sent the same password and did not answer. More attempts could lock the account.',
+  },
   invalidKey: { title: 'The private key cannot be read', message: 'Edit the server and add the key again.' },
   hostKeyChanged: {
     title: 'The server’s identity has changed',

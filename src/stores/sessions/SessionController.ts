@@ -7,8 +7,10 @@ import type { HistoryStore } from '../historyStore';
 import type { PromptsStore } from '../promptsStore';
 import type { ServersStore } from '../serversStore';
 import { OutputBuffer } from './OutputBuffer';
+import type { ConnectionGuard } from './PasswordGate';
 import type { CommandBlock, SessionOutput } from './SessionOutput';
 import { IDLE_SESSION, isSessionOpen, reduceSession, type Session, type SessionEvent } from './sessionReducer';
+import type { SignInBatch } from './SignInBatch';
 import type { SignIn, SignInResolver } from './SignInResolver';
 
 export interface SessionControllerOptions {
@@ -44,11 +46,11 @@ export class SessionController {
     return this.session.state === 'connected' && !this.isCommandPending;
   }
 
-  connect(server: Server): Promise<Session> {
+  connect(server: Server, batch?: SignInBatch): Promise<Session> {
     if (isSessionOpen(this.session.state)) return Promise.resolve(this.session);
     if (this.session.state !== 'connecting' || !this.pendingConnect) {
       const abortController = new AbortController();
-      this.pendingConnect = { abortController, result: this.attemptConnection(server, abortController.signal) };
+      this.pendingConnect = { abortController, result: this.attemptConnection(server, abortController.signal, batch) };
     }
     return this.pendingConnect.result;
   }
@@ -102,19 +104,22 @@ export class SessionController {
     this.flushOutput();
   }
 
-  private async attemptConnection(server: Server, signal: AbortSignal): Promise<Session> {
+  private async attemptConnection(server: Server, signal: AbortSignal, batch?: SignInBatch): Promise<Session> {
     const { isOnline, signIns, servers, onStorageError } = this.options;
     this.dispatch({ type: 'connectStarted' });
     let route: SignIn[] = [];
+    let guard: ConnectionGuard | undefined;
     try {
       if (!isOnline()) throw new SessionError({ kind: 'offline' });
-      const jumpHosts = await signIns.resolveJumpHosts(server, signal);
-      const signIn = await signIns.resolveSignIn(server, signal);
+      const jumpHosts = await signIns.resolveJumpHosts(server, signal, batch);
+      const signIn = await signIns.resolveSignIn(server, signal, batch);
       route = [...jumpHosts, signIn];
       // A gateway counts a connection against the user's limit until it has signed out.
       await this.closeRemote();
       if (signal.aborted) return IDLE_SESSION;
-      const details = await this.createRemote(server).connect(server, signIn.secret, jumpHosts);
+      guard = batch?.gate.createGuard(route);
+      const details = await this.createRemote(server).connect(server, signIn.secret, jumpHosts, guard);
+      guard?.finish();
       if (signal.aborted) return IDLE_SESSION;
 
       this.dispatch({ type: 'connectSucceeded', powerShellVersion: details.powerShellVersion });
@@ -122,10 +127,12 @@ export class SessionController {
       const changes = { lastConnectedAt: new Date().toISOString(), startMethod: details.startMethod };
       await servers.getState().updateServer(server.id, changes).catch(onStorageError);
     } catch (error) {
-      if (signal.aborted) return IDLE_SESSION;
       const failure: SessionFailure = error instanceof SessionError ? error.failure : { kind: 'protocolError' };
+      guard?.finish(failure);
+      if (signal.aborted) return IDLE_SESSION;
       const failedHop = route.find((hop) => hop.server.id === (failure.jumpServer ?? server).id);
-      if (failure.kind === 'signInRefused' && failedHop) signIns.recordRefusal(failedHop.server);
+      const wasRefused = failure.kind === 'passwordWithheld' ? failure.wasRefused : failure.kind === 'signInRefused';
+      if (wasRefused && failedHop) signIns.recordRefusal(failedHop);
       this.dispatch({ type: 'connectFailed', failure });
     }
     return this.session;

@@ -4,47 +4,71 @@ import type { Server } from '@/services/storage/serverSchema';
 
 import type { EnteredSecret, PromptsStore } from '../promptsStore';
 import type { ServersStore } from '../serversStore';
+import { getCredentialKey } from './PasswordGate';
+import { SignInBatch } from './SignInBatch';
 
-export type SignIn = JumpHost & EnteredSecret;
+type FoundSecret = EnteredSecret & { isStored?: boolean };
+
+export type SignIn = JumpHost & FoundSecret;
 
 /** Finds the secret of a server and of its jump hosts, in secure storage or by asking the user. */
 export class SignInResolver {
   /** The `secretRef` that a server had when it refused the sign-in. Saving another secret changes the reference. */
   private readonly refusedSecretRefs = new Map<string, string | undefined>();
+  /** The passwords that any server refused. A batch uses one again only after the user has typed it. */
+  private readonly refusedCredentialKeys = new Set<string>();
 
   constructor(
     private readonly servers: ServersStore,
     private readonly prompts: PromptsStore,
   ) {}
 
+  createBatch(): SignInBatch {
+    return new SignInBatch(new Set(this.refusedCredentialKeys));
+  }
+
   /** Ordered from the phone to `server`. Rejects with a SessionError. */
-  async resolveJumpHosts(server: Server, signal?: AbortSignal): Promise<SignIn[]> {
+  async resolveJumpHosts(server: Server, signal?: AbortSignal, batch?: SignInBatch): Promise<SignIn[]> {
     const signIns: SignIn[] = [];
-    for (const jumpServer of this.listJumpServers(server)) signIns.push(await this.resolveSignIn(jumpServer, signal));
+    for (const jumpServer of this.listJumpServers(server)) {
+      signIns.push(await this.resolveSignIn(jumpServer, signal, batch));
+    }
     return signIns;
   }
 
   /** Rejects with a SessionError when the user cancels. */
-  async resolveSignIn(server: Server, signal?: AbortSignal): Promise<SignIn> {
-    const wasRefused =
-      this.refusedSecretRefs.has(server.id) && this.refusedSecretRefs.get(server.id) === server.secretRef;
-    // Repeating a wrong password locks a domain account. A key may have been installed on the server since.
-    const canUseStoredSecret = !wasRefused || server.authMethod === 'key';
-    const storedSecret = canUseStoredSecret ? await this.readStoredSecret(server) : null;
-    if (storedSecret !== null) return { server, secret: storedSecret, shouldRemember: false };
-
-    const enteredSecret = await this.prompts.getState().requestSecret(server, { wasRefused, signal });
-    if (!enteredSecret) throw new SessionError({ kind: 'cancelled' });
-    return { server, ...enteredSecret };
+  async resolveSignIn(server: Server, signal?: AbortSignal, batch?: SignInBatch): Promise<SignIn> {
+    const findSecret = (): Promise<FoundSecret | null> => this.findSecret(server, signal, batch);
+    const secret = await (batch ? batch.findSecretOnce(server, findSecret) : findSecret());
+    if (!secret) throw new SessionError({ kind: 'cancelled' });
+    return { server, ...secret };
   }
 
-  recordRefusal(server: Server): void {
+  recordRefusal(signIn: SignIn): void {
+    const { server } = signIn;
     this.refusedSecretRefs.set(server.id, server.secretRef);
+    if (server.authMethod === 'password') this.refusedCredentialKeys.add(getCredentialKey(signIn));
   }
 
   /** A typed secret is stored only now that the server has accepted it. */
-  async recordSuccess({ server, secret, shouldRemember }: SignIn): Promise<void> {
+  async recordSuccess(signIn: SignIn): Promise<void> {
+    const { server, secret, shouldRemember, isStored } = signIn;
+    if (!isStored) this.refusedCredentialKeys.delete(getCredentialKey(signIn));
     if (shouldRemember) await this.servers.getState().updateServer(server.id, {}, secret);
+  }
+
+  private async findSecret(server: Server, signal?: AbortSignal, batch?: SignInBatch): Promise<FoundSecret | null> {
+    const secret = await this.readStoredSecret(server);
+    const wasRefused =
+      (this.refusedSecretRefs.has(server.id) && this.refusedSecretRefs.get(server.id) === server.secretRef) ||
+      (secret !== null && batch?.wasRefused({ server, secret }));
+    // Repeating a wrong password locks a domain account. A key may have been installed on the server since.
+    const canUseStoredSecret = !wasRefused || server.authMethod === 'key';
+    if (secret !== null && canUseStoredSecret) return { secret, shouldRemember: false, isStored: true };
+
+    const askUser = (): Promise<EnteredSecret | null> =>
+      this.prompts.getState().requestSecret(server, { wasRefused, canShare: batch !== undefined, signal });
+    return batch ? batch.askUnlessShared(server, askUser) : askUser();
   }
 
   /** A locked or damaged keychain must not prevent connecting, because the user can type the secret. */

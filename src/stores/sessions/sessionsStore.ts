@@ -17,6 +17,7 @@ import { describeScriptRun } from './describeScriptRun';
 import { SessionController, type SessionControllerOptions } from './SessionController';
 import { EMPTY_OUTPUT, type CommandBlock, type SessionOutput } from './SessionOutput';
 import { IDLE_SESSION, isSessionOpen, type Session } from './sessionReducer';
+import type { SignInBatch } from './SignInBatch';
 import { SignInResolver } from './SignInResolver';
 
 export type RunOutcome =
@@ -31,7 +32,9 @@ export interface SessionsState {
   /** The Console's unsent input. It stays in memory, because it may hold a secret. */
   drafts: Partial<Record<string, string>>;
   /** Resolves to the session after the attempt. An open or pending connection is reused. */
-  connect: (serverId: string) => Promise<Session>;
+  connect: (serverId: string, batch?: SignInBatch) => Promise<Session>;
+  /** Pass one batch to every `connect` of a run on many servers. */
+  createSignInBatch: () => SignInBatch;
   /** Connects first when needed, and runs once. */
   run: (serverId: string, command: string) => Promise<RunOutcome>;
   /** `scriptId` is `undefined` for text that is not a whole saved script, such as a selection or a cloud file. */
@@ -144,9 +147,11 @@ export function createSessionsStore(dependencies: SessionsDependencies): Session
       outputs: {},
       drafts: {},
 
-      connect(serverId) {
+      createSignInBatch: () => signIns.createBatch(),
+
+      connect(serverId, batch) {
         const server = servers.getState().getServer(serverId);
-        return server ? getController(serverId).connect(server) : Promise.resolve(IDLE_SESSION);
+        return server ? getController(serverId).connect(server, batch) : Promise.resolve(IDLE_SESSION);
       },
 
       run: (serverId, command) => connectAndRun(serverId, command, { command }, (remote) => remote.run(command)),

@@ -16,14 +16,14 @@ export function formatBlockOutput(output: SessionOutput, blockId: number): strin
 
 /**
  * The commands and output of one block, or of the whole session. Secrets are masked in the commands, and wherever the
- * output repeats them, as an error does when it quotes its line.
+ * output repeats them, as an error does when it quotes its line. `otherSecrets` are masked too.
  */
-export function formatTranscript(output: SessionOutput, blockId?: number): string {
+export function formatTranscript(output: SessionOutput, blockId?: number, otherSecrets: string[] = []): string {
   const lines = output.lines
     .filter((line) => blockId === undefined || line.blockId === blockId)
     .map((line) => (line.kind === 'input' ? { ...line, text: `PS> ${maskSecrets(line.text)}` } : line));
   let transcript = joinLines(lines).trimEnd();
-  for (const secret of listTypedSecrets(output)) transcript = transcript.replaceAll(secret, SECRET_MASK);
+  for (const secret of listEchoedSecrets(output, otherSecrets)) transcript = transcript.replaceAll(secret, SECRET_MASK);
   return transcript;
 }
 
@@ -31,12 +31,15 @@ function joinLines(lines: OutputLine[]): string {
   return lines.map(({ text, isContinuation }, index) => (index === 0 || isContinuation ? text : `\n${text}`)).join('');
 }
 
+/** Returns the values that `maskSecrets` would mask in `source`, without their quotes. */
+export function listSourceSecrets(source: string): string[] {
+  return findSecrets(source).map(({ start, end }) => source.slice(start, end).replace(/^['"‘’“”]|['"‘’“”]$/g, ''));
+}
+
 /** Longest first, so that a secret that contains another is masked whole. */
-function listTypedSecrets({ blocks }: SessionOutput): string[] {
-  const secrets = [...blocks.values()].flatMap(({ command }) =>
-    findSecrets(command).map(({ start, end }) => command.slice(start, end).replace(/^['"‘’“”]|['"‘’“”]$/g, '')),
-  );
-  return [...new Set(secrets)]
+function listEchoedSecrets({ blocks }: SessionOutput, otherSecrets: string[]): string[] {
+  const secrets = [...blocks.values()].flatMap(({ command }) => listSourceSecrets(command));
+  return [...new Set([...secrets, ...otherSecrets])]
     .filter((secret) => secret.length >= MIN_ECHOED_SECRET_LENGTH)
     .sort((first, second) => second.length - first.length);
 }

@@ -2,14 +2,21 @@ import { CONNECT_TIMEOUT_MS, MAX_SCRIPT_BYTES } from '@/constants/limits';
 import { createServer } from '@test/support/createServer';
 import { GatewayPageStub } from '@test/support/GatewayPageStub';
 
+import type { SignInGuard } from '../RemoteSession';
+import { SessionError } from '../SessionFailure';
 import { GatewayPageRegistry } from './GatewayPageRegistry';
 import { GatewayRemoteSession } from './GatewayRemoteSession';
 
 const PASSWORD = 'known-password';
 
-function startConnecting(registry = new GatewayPageRegistry({ hasPrivateCookieStores: true })) {
+function startConnecting(registry = new GatewayPageRegistry({ hasPrivateCookieStores: true }), guard?: SignInGuard) {
   const session = new GatewayRemoteSession(registry);
-  const connection = session.connect(createServer({ protocol: 'web', host: 'gateway.test', port: 443 }), PASSWORD);
+  const connection = session.connect(
+    createServer({ protocol: 'web', host: 'gateway.test', port: 443 }),
+    PASSWORD,
+    [],
+    guard,
+  );
   // A test that ends before the connection settles leaves the rejection unobserved.
   connection.catch(() => {});
   return { registry, session, connection, page: GatewayPageStub.attachToLastPage(registry) };
@@ -26,6 +33,16 @@ describe('GatewayRemoteSession', () => {
 
     expect(page.scripts.join()).toContain(PASSWORD);
     expect(JSON.stringify(registry.store.getState())).not.toContain(PASSWORD);
+  });
+
+  it('does not submit a password that the guard withholds', async () => {
+    const beforeSignIn = () => Promise.reject(new SessionError({ kind: 'passwordWithheld', wasRefused: true }));
+    const { page, connection } = startConnecting(undefined, { beforeSignIn, afterSignIn: jest.fn() });
+
+    page.loadSignInForm();
+
+    await expect(connection).rejects.toThrow('passwordWithheld');
+    expect(page.scripts.join()).not.toContain(PASSWORD);
   });
 
   it('injects nothing into a document from another origin', async () => {

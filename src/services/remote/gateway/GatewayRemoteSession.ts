@@ -7,10 +7,12 @@ import type { Server } from '../../storage/serverSchema';
 import type {
   CommandResult,
   ConnectionDetails,
+  JumpHost,
   RemoteSession,
   RemoteSessionEvents,
   ScriptRun,
   SessionState,
+  SignInGuard,
 } from '../RemoteSession';
 import { SessionError, type SessionFailure } from '../SessionFailure';
 import { checkScript, checkSourceSize } from './checkSource';
@@ -65,7 +67,12 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
     this.timeouts = { ...DEFAULT_TIMEOUTS, ...timeouts };
   }
 
-  async connect(server: Server, secret: string): Promise<ConnectionDetails> {
+  async connect(
+    server: Server,
+    secret: string,
+    _jumpHosts?: JumpHost[],
+    guard?: SignInGuard,
+  ): Promise<ConnectionDetails> {
     this.requireState('connect', 'idle');
     this.setState('connecting');
     try {
@@ -76,7 +83,9 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
         driver,
         { username, password: secret, computerName: computerName || DEFAULT_COMPUTER_NAME, configurationName },
         this.timeouts.connectTimeoutMs,
+        guard && (() => guard.beforeSignIn({ server, secret })),
       );
+      guard?.afterSignIn();
       this.isSignedIn = true;
       await this.openConsole(driver);
       this.setState('connected');

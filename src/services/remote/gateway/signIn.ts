@@ -9,15 +9,40 @@ const FOREIGN_CONSOLE: SessionFailure = {
 
 /**
  * Resolves on the console page, and otherwise rejects with a SessionError. The password is submitted at most once,
- * because retries lock a domain account. The timeout ends when a page is handed to the user.
+ * because retries lock a domain account. The timeout ends when a page is handed to the user, and starts again after
+ * `waitForTurn`, which rejects with a SessionError to withhold the password.
  */
-export function signIn(driver: PageDriver, values: SignInValues, timeoutMs: number): Promise<void> {
+export function signIn(
+  driver: PageDriver,
+  values: SignInValues,
+  timeoutMs: number,
+  waitForTurn?: () => Promise<void>,
+): Promise<void> {
   return new Promise((resolve, reject) => {
     let hasSubmittedForm = false;
     let hasShownPage = false;
-    const timer = setTimeout(() => settle({ kind: 'timeout' }), timeoutMs);
+    let isSettled = false;
+    let timer = startTimer();
+
+    function startTimer(): ReturnType<typeof setTimeout> {
+      return setTimeout(() => settle({ kind: 'timeout' }), timeoutMs);
+    }
+
+    function submitForm(): void {
+      if (!waitForTurn) return driver.callAgent('submitSignInForm', values);
+      clearTimeout(timer);
+      waitForTurn().then(
+        () => {
+          if (isSettled) return;
+          timer = startTimer();
+          driver.callAgent('submitSignInForm', values);
+        },
+        (error: SessionError) => settle(error.failure),
+      );
+    }
 
     function settle(failure?: SessionFailure): void {
+      isSettled = true;
       clearTimeout(timer);
       driver.off('reply', handleReply).off('failure', settle).off('close', handleClose);
       if (failure) reject(new SessionError(failure));
@@ -37,7 +62,7 @@ export function signIn(driver: PageDriver, values: SignInValues, timeoutMs: numb
         settle(hasSubmittedForm || hasShownPage ? undefined : FOREIGN_CONSOLE);
       } else if (classification.kind === 'signInForm' && !hasSubmittedForm) {
         hasSubmittedForm = true;
-        driver.callAgent('submitSignInForm', values);
+        submitForm();
       } else {
         hasShownPage = true;
         clearTimeout(timer);

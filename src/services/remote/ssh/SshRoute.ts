@@ -8,7 +8,7 @@ import { SshError } from '@/protocols/ssh/SshError';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
 import type { Server, TrustedHostKey } from '../../storage/serverSchema';
-import type { JumpHost } from '../RemoteSession';
+import type { JumpHost, SignInGuard } from '../RemoteSession';
 import { SessionError, type SessionFailure } from '../SessionFailure';
 import type { SessionPrompt } from '../SessionPrompt';
 import { cleanServerText, summarizeServerText } from './serverText';
@@ -17,6 +17,7 @@ import { toSessionFailure } from './toSessionFailure';
 interface RouteOptions {
   connectStream: ConnectStream;
   keepaliveIntervalMs?: number;
+  guard?: SignInGuard;
   /** Shows the prompt that `createPrompt` builds, and resolves with the value that its `respond` receives. */
   askUser<Answer>(createPrompt: (respond: (answer: Answer) => void) => SessionPrompt): Promise<Answer>;
   onBanner(text: string): void;
@@ -75,12 +76,16 @@ export class SshRoute {
         // A jump host carries encrypted data, which does not compress.
         isCompressionEnabled: server === this.target.server,
         keepaliveIntervalMs: this.options.keepaliveIntervalMs,
-        verifyHostKey: (hostKey) => this.verifyHostKey(server, hostKey),
+        verifyHostKey: async (hostKey) => {
+          await this.verifyHostKey(server, hostKey);
+          await this.options.guard?.beforeSignIn({ server, secret });
+        },
         askUser: (challenge) => this.answerChallenge(server, challenge),
         onBanner: (text) => this.options.onBanner(`${cleanServerText(text)}\n`),
         onFailure: (error) => (this.failure ??= this.locateFailure(toSessionFailure(error), server)),
       });
       this.connections.push(connection);
+      this.options.guard?.afterSignIn();
       return connection;
     } catch (cause) {
       const failure = toSessionFailure(cause);
@@ -127,6 +132,7 @@ export class SshRoute {
     const isTrusted = await this.options.askUser<boolean>((respond) => ({
       kind: 'hostKey',
       host: server.host,
+      jumpServer: server === this.target.server ? undefined : { id: server.id, name: server.name },
       ...offeredKey,
       respond,
     }));
