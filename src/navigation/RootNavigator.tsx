@@ -2,7 +2,9 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
+import { OverviewScreen } from '@/screens/overview/OverviewScreen';
 import { TopicDetailScreen } from '@/screens/reference/TopicDetailScreen';
+import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import { ScriptEditorScreen } from '@/screens/scripts/editor/ScriptEditorScreen';
 import { ServerFormScreen } from '@/screens/servers/form/ServerFormScreen';
 
@@ -17,6 +19,8 @@ export function RootNavigator(): ReactElement {
     <Stack.Navigator {...navigatorOptions}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="Console" component={ConsoleScreen} />
+      <Stack.Screen name="Overview" component={OverviewScreen} />
+      <Stack.Screen name="Results" component={ResultsScreen} />
       <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} getId={({ params }) => params.scriptId} />
       <Stack.Screen name="ServerForm" component={ServerFormScreen} />
       <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />

@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
+import type { SortOrder, TableSource } from '@/services/results/ResultTable';
+
 /** `anchor` is the id of a heading or a parameter on the page. */
 export type TopicDetailParams = { topicId: string; anchor?: string };
 
@@ -30,6 +32,8 @@ export type TabParams = {
 export type RootStackParams = {
   Tabs: NavigatorScreenParams<TabParams> | undefined;
   Console: { serverId: string };
+  Overview: { serverId: string };
+  Results: { serverId: string; title: string; source: TableSource; sortOrder?: SortOrder };
   TopicDetail: TopicDetailParams;
   /** `errorPosition` is one-based, and is marked and scrolled to. */
   ScriptEditor: { scriptId: string; errorPosition?: { line: number; column: number } };

@@ -1,12 +1,15 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { useCanQueryServer } from '@/components/cmdlet-picker/useCanQueryServer';
 import { AppText, TextSpan } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateDot } from '@/components/ui/StateDot';
 import { colors, type ColorName } from '@/constants/theme';
 import type { SessionState } from '@/services/remote/RemoteSession';
+import type { Server } from '@/services/storage/serverSchema';
 import type { Session } from '@/stores/sessions/sessionReducer';
 
 const STATE_APPEARANCES: Record<SessionState, { label: string; color?: ColorName }> = {
@@ -19,21 +22,34 @@ const STATE_APPEARANCES: Record<SessionState, { label: string; color?: ColorName
 };
 
 interface ConsoleHeaderProps {
-  serverName: string;
+  server: Server;
   session: Session;
   onBack: () => void;
   onFind?: () => void;
 }
 
-export function ConsoleHeader({ serverName, session, onBack, onFind }: ConsoleHeaderProps): ReactElement {
+export function ConsoleHeader({ server, session, onBack, onFind }: ConsoleHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const hasOverview = useCanQueryServer(server.id);
   const { label, color } = STATE_APPEARANCES[session.state];
   const version = session.powerShellVersion?.split('.').slice(0, 2).join('.');
   return (
     <ScreenHeader
-      title={serverName}
+      title={server.name}
       preservesCase
       onBack={onBack}
-      trailing={onFind && <IconButton icon="magnify" label="Find in output" onPress={onFind} />}
+      trailing={
+        <>
+          {hasOverview && (
+            <IconButton
+              icon="gauge"
+              label="Overview"
+              onPress={() => navigation.navigate('Overview', { serverId: server.id })}
+            />
+          )}
+          {onFind && <IconButton icon="magnify" label="Find in output" onPress={onFind} />}
+        </>
+      }
       subtitle={
         <>
           <StateDot color={color} />

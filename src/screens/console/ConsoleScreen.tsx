@@ -105,7 +105,7 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
       isFullWidth
       header={
         <ConsoleHeader
-          serverName={server.name}
+          server={server}
           session={session}
           onBack={() => navigation.goBack()}
           onFind={isPageShown ? undefined : toggleSearch}

@@ -61,17 +61,17 @@ export function OverviewScreen({ route, navigation }: RootScreenProps<'Overview'
       );
     }
     return (
-        <ScrollContent refreshControl={<PullToRefresh refreshing={false} onRefresh={refresh} />}>
-          {session.state === 'running' && <ServerBusyBanner onOpenConsole={openConsole} />}
-          {system && (
-            <AppText variant="caption" color="textSecondary">
-              {[system.Name, system.System].filter(Boolean).join(' · ')}
-            </AppText>
-          )}
-          {hasValues && <OverviewStatistics overview={overview} onOpenTable={openTable} />}
-          {hasValues && <OverviewSections overview={overview} onOpenTable={openTable} />}
-          {!hasValues && (canQuery || session.state === 'connecting') && <LoadingPlaceholder />}
-        </ScrollContent>
+      <ScrollContent refreshControl={<PullToRefresh refreshing={false} onRefresh={refresh} />}>
+        {session.state === 'running' && <ServerBusyBanner onOpenConsole={openConsole} />}
+        {system && (
+          <AppText variant="caption" color="textSecondary">
+            {[system.Name, system.System].filter(Boolean).join(' · ')}
+          </AppText>
+        )}
+        {hasValues && <OverviewStatistics overview={overview} onOpenTable={openTable} />}
+        {hasValues && <OverviewSections overview={overview} onOpenTable={openTable} />}
+        {!hasValues && (canQuery || session.state === 'connecting') && <LoadingPlaceholder />}
+      </ScrollContent>
     );
   }
 

@@ -175,7 +175,12 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
         isVisible={openSheet === 'share'}
         title={`Share ${formatCount(rowIndexes.length, 'row')}`}
         items={[
-          { label: 'CSV', description: 'For a spreadsheet', icon: 'file-table-outline', onPress: () => shareTable('csv') },
+          {
+            label: 'CSV',
+            description: 'For a spreadsheet',
+            icon: 'file-table-outline',
+            onPress: () => shareTable('csv'),
+          },
           { label: 'JSON', description: 'For a script', icon: 'code-json', onPress: () => shareTable('json') },
         ]}
         onClose={closeSheet}

@@ -55,7 +55,8 @@ interface RowSheetProps {
 /** The table's columns come first, and are all that shows until the server has sent the other properties. */
 function listProperties(columns: TableColumn[], rowIndex: number, allProperties: RowProperty[] = []): RowProperty[] {
   const shownProperties = columns.map(
-    ({ name, texts }) => allProperties.find((property) => property.name === name) ?? { name, text: texts[rowIndex] ?? '' },
+    ({ name, texts }) =>
+      allProperties.find((property) => property.name === name) ?? { name, text: texts[rowIndex] ?? '' },
   );
   return [...shownProperties, ...allProperties.filter((property) => !shownProperties.includes(property))];
 }
@@ -137,13 +138,23 @@ export function RowSheet(props: RowSheetProps): ReactElement {
       isVisible={isVisible}
       isFullHeight={isLong}
       title={truncateText(title, 2 * MAX_INLINE_VALUE_LENGTH)}
-      headerAction={target && <View><TagChip label={target.kind} /></View>}
+      headerAction={
+        target && (
+          <View>
+            <TagChip label={target.kind} />
+          </View>
+        )
+      }
       footer={renderFooter()}
       onClose={onClose}
       onHidden={onHidden}
     >
       {isLong ? (
-        <VirtualList data={properties} keyExtractor={({ name }) => name} renderItem={({ item }) => renderProperty(item)} />
+        <VirtualList
+          data={properties}
+          keyExtractor={({ name }) => name}
+          renderItem={({ item }) => renderProperty(item)}
+        />
       ) : (
         <View>{properties.map(renderProperty)}</View>
       )}

@@ -61,8 +61,16 @@ export function ServersScreen(): ReactElement {
       icon: 'lan-disconnect',
       onPress: () => void sessions.disconnect(server.id),
     };
+    const overview: MenuItem = {
+      label: 'Overview',
+      icon: 'gauge',
+      onPress: () => navigation.navigate('Overview', { serverId: server.id }),
+    };
+    const isOpen = isSessionOpen(selectSession(sessions, server.id).state);
+    const hasOverview = isOpen ? sessions.getQueries(server.id) !== null : server.protocol === 'ssh';
     return [
-      ...(isSessionOpen(selectSession(sessions, server.id).state) ? [disconnect] : []),
+      ...(hasOverview ? [overview] : []),
+      ...(isOpen ? [disconnect] : []),
       {
         label: 'Duplicate',
         icon: 'content-duplicate',

@@ -1,3 +1,4 @@
+import { MAX_RETAINED_RESULTS } from '@/constants/limits';
 import type { SessionState } from '@/services/remote/RemoteSession';
 import type { SessionFailure } from '@/services/remote/SessionFailure';
 
@@ -10,6 +11,8 @@ export interface Session {
   enteredComputer?: string;
   /** When the user first pressed Stop for the running command, in milliseconds since the epoch. */
   interruptedAt?: number;
+  /** The blocks whose objects the current runspace retains, oldest first. */
+  retainedBlockIds?: number[];
 }
 
 export type SessionEvent =
@@ -18,6 +21,7 @@ export type SessionEvent =
   | { type: 'connectFailed'; failure: SessionFailure }
   | { type: 'commandStarted' }
   | { type: 'interruptRequested'; at: number }
+  | { type: 'resultRetained'; blockId: number }
   | { type: 'commandFinished' }
   | { type: 'computerEntered'; computerName: string | null }
   | { type: 'connectionEnded'; failure?: SessionFailure };
@@ -43,10 +47,15 @@ export function reduceSession(session: Session, event: SessionEvent): Session {
       return state === 'connected' ? { ...session, state: 'running' } : session;
     case 'interruptRequested':
       return state === 'running' ? { ...session, interruptedAt: session.interruptedAt ?? event.at } : session;
+    case 'resultRetained': {
+      const retainedBlockIds = [...(session.retainedBlockIds ?? []), event.blockId].slice(-MAX_RETAINED_RESULTS);
+      return state === 'running' ? { ...session, retainedBlockIds } : session;
+    }
     case 'commandFinished':
       return state === 'running' ? { ...session, state: 'connected', interruptedAt: undefined } : session;
     case 'computerEntered':
-      return isSessionOpen(state) ? { ...session, enteredComputer: event.computerName ?? undefined } : session;
+      if (!isSessionOpen(state)) return session;
+      return { ...session, enteredComputer: event.computerName ?? undefined, retainedBlockIds: undefined };
     case 'connectionEnded':
       return isSessionOpen(state) || state === 'connecting' ? { state: 'closed', failure: event.failure } : session;
   }

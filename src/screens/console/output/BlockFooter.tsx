@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -10,13 +11,21 @@ import { TagChip } from '@/components/ui/TagChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
 import type { CommandBlock } from '@/stores/sessions/SessionOutput';
+import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatDuration';
+import { truncateText } from '@/utils/truncateText';
 
 import { getStatusAppearance } from '../commandStatus';
 import { BlockFrame } from './BlockFrame';
 
+/** Leaves room for the row count in the table's header. */
+const MAX_TABLE_TITLE_LENGTH = 18;
+
 interface BlockFooterProps {
+  serverId: string;
   block: CommandBlock;
+  /** The server still holds the objects that the command returned. */
+  isResultRetained: boolean;
   /** The block has lines wider than the screen, so it offers the wrap toggle. */
   isWide: boolean;
   isWrapped: boolean;
@@ -27,9 +36,11 @@ interface BlockFooterProps {
 
 /** The last row of a finished command. */
 export function BlockFooter(props: BlockFooterProps): ReactElement {
-  const { block, isWide, isWrapped, onToggleWrap, onCopy, onOpenMenu } = props;
+  const { serverId, block, isResultRetained, isWide, isWrapped, onToggleWrap, onCopy, onOpenMenu } = props;
   const { script } = block;
   const errorPosition = block.result?.errorPosition;
+  const capturedObjects = isResultRetained ? block.result?.capturedObjects : undefined;
+  const navigation = useNavigation();
   const openScriptError = useOpenScriptError();
   const { label, icon, color } = getStatusAppearance(block.result);
   const timing = `${format(block.startedAt, 'H:mm')} · ${formatDuration(block.durationMs ?? 0)}`;
@@ -49,6 +60,21 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
             <TagChip label={`Open line ${errorPosition.line}`} />
           </Touchable>
         )}
+        {capturedObjects && (
+          <Touchable
+            aria-label={`Table of ${formatCount(capturedObjects.objectCount, 'object')}`}
+            onPress={() =>
+              navigation.navigate('Results', {
+                serverId,
+                title: truncateText(block.command, MAX_TABLE_TITLE_LENGTH),
+                source: { kind: 'result', ...capturedObjects },
+              })
+            }
+            style={styles.chipButton}
+          >
+            <TagChip label={`Table · ${capturedObjects.objectCount}`} />
+          </Touchable>
+        )}
         {isWide && (
           <IconButton
             variant="plain"
@@ -66,7 +92,7 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center' },
+  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   chipButton: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
-  summary: { flex: 1, marginLeft: spacing.sm },
+  summary: { flex: 1, minWidth: sizes.touchTarget, marginLeft: spacing.sm },
 });

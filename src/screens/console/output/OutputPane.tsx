@@ -120,7 +120,9 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
     }
     return (
       <BlockFooter
+        serverId={serverId}
         block={block}
+        isResultRetained={session.retainedBlockIds?.includes(block.id) ?? false}
         isWide={isWide && !search.isOpen}
         isWrapped={isWrapped}
         onToggleWrap={() => setPrefersWrapping(!prefersWrapping)}
