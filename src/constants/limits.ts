@@ -47,6 +47,15 @@ export const MAX_XML_DEPTH = 100;
 /** The server retains the first MAX_RETAINED_OBJECTS objects of each of the last MAX_RETAINED_RESULTS results. */
 export const MAX_RETAINED_RESULTS = 5;
 export const MAX_RETAINED_OBJECTS = 1000;
+export const MAX_TABLE_COLUMNS = 30;
+/** In characters. A longer value ends in an ellipsis: in a table and its export, and when copied from a row sheet. */
+export const MAX_CELL_LENGTH = 4000;
+export const MAX_PROPERTY_LENGTH = 100_000;
+export const MAX_CELL_LIST_ITEMS = 50;
+
+export const OVERVIEW_LIST_LENGTH = 5;
+export const OVERVIEW_PART_TIMEOUT_MS = 30_000;
+export const MAX_RECENT_ERRORS = 100;
 
 export const MAX_GATEWAY_REDIRECTS = 10;
 /** The input limit of the gateway is not documented. ASP.NET page methods accept about 100,000 characters by default. */

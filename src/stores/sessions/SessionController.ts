@@ -78,6 +78,7 @@ export class SessionController {
     this.isCommandPending = false;
     this.buffer.finishBlock(result);
     this.flushOutput();
+    if (result.capturedObjects) this.dispatch({ type: 'resultRetained', blockId });
     this.dispatch({ type: 'commandFinished' });
     await pendingHistory;
     return { blockId, result };
