@@ -68,6 +68,29 @@ it('adds nothing when the same file is imported again', async () => {
   expect(await transferData(source, target)).toEqual({ serverCount: 0, scriptCount: 0, skippedCount: 2 });
 });
 
+it.each([
+  ['Report.ps1', 'Report (2).ps1'],
+  ['Deploy.ps1', 'Deploy (test).ps1'],
+  ['Tools.ps1', 'Tools.psm1'],
+])('moves both %s and %s when their text is equal', async (...names) => {
+  const source = await createAppStores(createTestServices());
+  for (const name of names) await source.scripts.getState().createScript({ name, body: 'Get-Date' });
+
+  const summary = await transferData(source, await createAppStores(createTestServices()));
+
+  expect(summary.scriptCount).toBe(2);
+});
+
+it('recognizes a suffixed script that an earlier import gave the next suffix', async () => {
+  const source = await createAppStores(createTestServices());
+  const target = await createAppStores(createTestServices());
+  await source.scripts.getState().createScript({ name: 'Report (2).ps1', body: 'Get-Date' });
+  await target.scripts.getState().createScript({ name: 'Report (2).ps1', body: 'Get-Host' });
+  await transferData(source, target);
+
+  expect((await transferData(source, target)).scriptCount).toBe(0);
+});
+
 it('imports nothing when one script is over the limit', async () => {
   const stores = await createAppStores(createTestServices());
   const script = { name: 'Huge.ps1', body: 'x'.repeat(MAX_SCRIPT_BYTES + 1), encoding: UTF16, isPinned: false };

@@ -1,4 +1,5 @@
 import { measureScript } from '@/services/scripts/scriptFile';
+import type { Script } from '@/services/storage/scriptSchema';
 import type { TransferContent } from '@/services/transfer/transferFile';
 import { getUserMessage, UserFacingError } from '@/utils/UserFacingError';
 
@@ -42,10 +43,13 @@ export async function importTransferContent(stores: AppStores, content: Transfer
   }
 
   await loadScripts(stores);
+  // Each stored script stands for at most one of the file, so that a script and its duplicate both arrive.
+  let unmatchedScripts = stores.scripts.getState().scripts;
   for (const script of content.scripts) {
-    const isNew = !(await hasScript(stores, script));
-    if (isNew) await stores.scripts.getState().createScript(script);
-    summary[isNew ? 'scriptCount' : 'skippedCount'] += 1;
+    const match = await findEqualScript(stores, unmatchedScripts, script);
+    if (match) unmatchedScripts = unmatchedScripts.filter((candidate) => candidate !== match);
+    else await stores.scripts.getState().createScript(script);
+    summary[match ? 'skippedCount' : 'scriptCount'] += 1;
   }
   return summary;
 }
@@ -68,14 +72,20 @@ function validateScript(script: TransferScript): void {
 }
 
 /** Also finds a script that an earlier import stored under a suffixed name, such as `Report (2).ps1`. */
-async function hasScript(stores: AppStores, { name, body }: TransferScript): Promise<boolean> {
-  const { scripts, readScript } = stores.scripts.getState();
-  const stem = name.replace(/\.[^.]*$/, '').toLowerCase();
-  for (const script of scripts) {
-    const storedName = script.name.toLowerCase();
-    if (!storedName.startsWith(`${stem}.`) && !storedName.startsWith(`${stem} (`)) continue;
-    const stored = await readScript(script.id).catch(() => null);
-    if (stored?.body === body) return true;
+async function findEqualScript(
+  stores: AppStores,
+  candidates: Script[],
+  { name, body }: TransferScript,
+): Promise<Script | undefined> {
+  const { readScript } = stores.scripts.getState();
+  const originalName = getOriginalName(name);
+  for (const candidate of candidates.filter((script) => getOriginalName(script.name) === originalName)) {
+    const stored = await readScript(candidate.id).catch(() => null);
+    if (stored?.body === body) return candidate;
   }
-  return false;
+  return undefined;
+}
+
+function getOriginalName(name: string): string {
+  return name.replace(/ \(\d{1,3}\)(?=\.\w+$)/, '').toLowerCase();
 }

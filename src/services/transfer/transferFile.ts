@@ -6,6 +6,7 @@ import { decodeText } from '@/utils/decodeText';
 import { formatByteCount } from '@/utils/formatByteCount';
 import { UserFacingError } from '@/utils/UserFacingError';
 
+import { isValidHost } from '../servers/serverFormSchema';
 import { scriptSchema } from '../storage/scriptSchema';
 import { serverSchema } from '../storage/serverSchema';
 
@@ -14,9 +15,17 @@ const FORMAT_VERSION = 1;
 
 const headerSchema = z.object({ format: z.literal(FORMAT_NAME), version: z.int() });
 
-/** Parsing drops every field that is not listed, so a secret's reference neither leaves nor enters the app. */
+/**
+ * Parsing drops every field that is not listed, so a secret's reference neither leaves nor enters the app. The other
+ * rules are the form's: the host `gw.corp@other` would send a password to `other`, and a gateway takes no private key.
+ */
+const transferServerSchema = serverSchema
+  .omit({ secretRef: true, lastConnectedAt: true })
+  .extend({ host: z.string().refine(isValidHost) })
+  .refine(({ protocol, authMethod }) => protocol === 'ssh' || authMethod === 'password', { path: ['authMethod'] });
+
 const contentSchema = z.object({
-  servers: z.array(serverSchema.omit({ secretRef: true, lastConnectedAt: true })),
+  servers: z.array(transferServerSchema),
   scripts: z.array(scriptSchema.pick({ name: true, encoding: true, isPinned: true }).extend({ body: z.string() })),
 });
 
