@@ -58,7 +58,8 @@ function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
   return (
     <SheetQueueContext value={sheetQueue}>
       <SheetOverlayContext value={overlay}>
-        <View aria-hidden={isLocked} style={styles.content}>
+        {/* If it were flattened, `aria-hidden` would move every screen and web view to a new native parent. */}
+        <View aria-hidden={isLocked} collapsable={false} style={styles.content}>
           {children}
         </View>
         {OVERLAY}

@@ -11,13 +11,13 @@ import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
 
 import { ListCell } from './ListCell';
+import { OfflineBanner } from './OfflineBanner';
 import { AppText } from './ui/AppText';
 import { EmptyState } from './ui/EmptyState';
 import { IconTile } from './ui/IconTile';
 import { ListCard } from './ui/ListCard';
 import { SearchField } from './ui/SearchField';
 import { Sheet } from './ui/Sheet';
-import { StatusBanner } from './ui/StatusBanner';
 import { TagChip } from './ui/TagChip';
 import { useActionAfterClose } from './ui/useActionAfterClose';
 
@@ -73,7 +73,7 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
 
   return (
     <Sheet isVisible={isVisible} title={title} isFullHeight={isLongList} onClose={onClose} onHidden={onHidden}>
-      {!isOnline && <StatusBanner tone="warning" icon="wifi-off" title="No network – cannot connect" />}
+      {!isOnline && <OfflineBanner />}
       {servers.length === 0 && (
         <EmptyState icon="server-plus" title="No servers yet" message="Add one on the Servers tab, then try again." />
       )}

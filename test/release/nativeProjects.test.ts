@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -81,6 +81,25 @@ describe('Android project', () => {
     expect((await readAndroidManifest()).application?.[0]?.$).toMatchObject({
       'android:dataExtractionRules': '@xml/secure_store_data_extraction_rules',
     });
+  });
+
+  it('uses the network security configuration that trusts user authorities', async () => {
+    expect((await readAndroidManifest()).application?.[0]?.$).toMatchObject({
+      'android:networkSecurityConfig': '@xml/network_security_config',
+    });
+    expect(readGeneratedFile('android/app/src/main/res/xml/network_security_config.xml')).toContain('src="user"');
+  });
+
+  it('permits unencrypted HTTP, which Metro needs, in the debug source sets only', () => {
+    const sourceSets = readdirSync(path.join(projectDirectory, 'android/app/src'));
+
+    const permittingSourceSets = sourceSets.filter((sourceSet) =>
+      readGeneratedFile(`android/app/src/${sourceSet}/res/xml/network_security_config.xml`).includes(
+        '<base-config cleartextTrafficPermitted="true">',
+      ),
+    );
+
+    expect(permittingSourceSets).toEqual(['debug', 'debugOptimized']);
   });
 
   it('raises the AsyncStorage size to MAX_STORAGE_BYTES', () => {

@@ -3,6 +3,7 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { ButtonRow } from '@/components/ui/ButtonRow';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
@@ -11,12 +12,10 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
-import { StatusBanner } from '@/components/ui/StatusBanner';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { RootScreenProps } from '@/navigation/routes';
-import { describeFailure } from '@/services/remote/describeFailure';
 import type { Server } from '@/services/storage/serverSchema';
 
 import { ConnectionTestBanner } from './ConnectionTestBanner';
@@ -93,7 +92,7 @@ function LoadedForm({ header, source, sourceSecret, isDuplicate }: LoadedFormPro
 
   const footer = (
     <View style={styles.footer}>
-      {!isOnline && <StatusBanner tone="warning" icon="wifi-off" title={describeFailure({ kind: 'offline' }).title} />}
+      {!isOnline && <OfflineBanner />}
       {isOnline && testState && <ConnectionTestBanner state={testState} onCancel={serverForm.resetTest} />}
       <ButtonRow>
         <Button
