@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 
 import { ConsoleScreen } from '@/screens/console/ConsoleScreen';
 import { OverviewScreen } from '@/screens/overview/OverviewScreen';
+import { MultiRunOutputScreen } from '@/screens/multi-run/MultiRunOutputScreen';
+import { MultiRunScreen } from '@/screens/multi-run/MultiRunScreen';
 import { TopicDetailScreen } from '@/screens/reference/TopicDetailScreen';
 import { ResultsScreen } from '@/screens/results/ResultsScreen';
 import { ScriptEditorScreen } from '@/screens/scripts/editor/ScriptEditorScreen';
@@ -21,6 +23,8 @@ export function RootNavigator(): ReactElement {
       <Stack.Screen name="Console" component={ConsoleScreen} />
       <Stack.Screen name="Overview" component={OverviewScreen} />
       <Stack.Screen name="Results" component={ResultsScreen} />
+      <Stack.Screen name="MultiRun" component={MultiRunScreen} />
+      <Stack.Screen name="MultiRunOutput" component={MultiRunOutputScreen} />
       <Stack.Screen name="ScriptEditor" component={ScriptEditorScreen} getId={({ params }) => params.scriptId} />
       <Stack.Screen name="ServerForm" component={ServerFormScreen} />
       <Stack.Screen name="TopicDetail" component={TopicDetailScreen} />

@@ -37,6 +37,8 @@ export type RootStackParams = {
   TopicDetail: TopicDetailParams;
   /** `errorPosition` is one-based, and is marked and scrolled to. */
   ScriptEditor: { scriptId: string; errorPosition?: { line: number; column: number } };
+  MultiRun: undefined;
+  MultiRunOutput: { serverId: string };
   ServerForm: { serverId: string; isDuplicate?: boolean } | undefined;
 };
 

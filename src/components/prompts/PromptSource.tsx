@@ -5,6 +5,7 @@ import { spacing } from '@/constants/theme';
 
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
+import { StopRunButton } from './StopRunButton';
 
 /** Names the server that asks. The rest of a prompt is worded by that server, and could claim to be another. */
 export function PromptSource({ serverName }: { serverName: string }): ReactElement {
@@ -14,11 +15,12 @@ export function PromptSource({ serverName }: { serverName: string }): ReactEleme
       <AppText variant="codeSmall" color="accent" style={styles.name}>
         {serverName}
       </AppText>
+      <StopRunButton />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
+  name: { flex: 1 },
 });

@@ -10,6 +10,7 @@ import { Sheet } from '../ui/Sheet';
 import { SwitchRow } from '../ui/SwitchRow';
 import { TextField } from '../ui/TextField';
 import type { PromptSheetProps } from './PromptSheetProps';
+import { StopRunButton } from './StopRunButton';
 
 export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactElement {
   const { prompt, serverName, isVisible, onAnswer, onHidden } = props;
@@ -29,6 +30,7 @@ export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactE
       isVisible={isVisible}
       title={`Sign in to ${serverName}`}
       icon={isKey ? 'key-variant' : 'lock-outline'}
+      headerAction={canShare && <StopRunButton />}
       onClose={() => onAnswer(null)}
       onHidden={onHidden}
       footer={

@@ -28,6 +28,8 @@ interface ScriptRunSheetProps {
   body: string;
   /** Completes "Run on", such as `DC01` or `12 servers`. */
   targetLabel: string;
+  /** Follows `targetLabel`, such as the names of the servers. */
+  targetDetails?: ReactElement;
   /** The web gateway asks for a secure string itself, so the form has no input for one. */
   defersSecrets?: boolean;
   /** Read once, so give the sheet a new `key` for each run. */
@@ -38,13 +40,16 @@ interface ScriptRunSheetProps {
 }
 
 /** Returns what to warn of before `body` runs. Scanning a large script would block the screen, so it is not scanned. */
-function getRunWarning(body: string): { title: string; message: string } | null {
+export function getRunWarning(
+  body: string,
+  kind: 'script' | 'command' = 'script',
+): { title: string; message: string } | null {
   if (body.length > MAX_REVIEWED_SCRIPT_LENGTH) {
-    return { title: 'This script may change the server', message: 'It is too large to check here.' };
+    return { title: `This ${kind} may change the server`, message: 'It is too large to check here.' };
   }
   const commandNames = findStateChangingCommands(body);
   if (commandNames.length === 0) return null;
-  return { title: 'This script can change the server', message: `It uses ${commandNames.join(', ')}.` };
+  return { title: `This ${kind} can change the server`, message: `It uses ${commandNames.join(', ')}.` };
 }
 
 export function isRunSheetRequired(body: string): boolean {
@@ -81,6 +86,7 @@ export function ScriptRunSheet(props: ScriptRunSheetProps): ReactElement {
       <AppText color="textSecondary">
         Runs once on <AppText variant="name">{targetLabel}</AppText>
       </AppText>
+      {props.targetDetails}
       {warning && <StatusBanner tone="warning" {...warning} />}
       {metadata && <ParameterForm form={form} />}
     </Sheet>

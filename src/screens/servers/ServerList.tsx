@@ -1,16 +1,19 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { groupServers, type ServerGroup } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
+
+import { GroupTitle } from './GroupTitle';
+import type { ServerSelection } from './useServerSelection';
 
 type Row = { kind: 'group'; key: string; group: ServerGroup } | { kind: 'server'; key: string; server: Server };
 
 interface ServerListProps {
   servers: Server[];
+  selection: ServerSelection;
   renderServer: (server: Server) => ReactElement;
 }
 
@@ -23,22 +26,20 @@ function createRows(servers: Server[]): Row[] {
   ]);
 }
 
-export function ServerList({ servers, renderServer }: ServerListProps): ReactElement {
+export function ServerList({ servers, selection, renderServer }: ServerListProps): ReactElement {
   const rows = useMemo(() => createRows(servers), [servers]);
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.key}
       getItemType={(row) => row.kind}
       renderItem={({ item }) =>
         item.kind === 'group' ? (
-          <ListSectionTitle title={item.group.name ?? 'No group'} count={item.group.servers.length} />
+          <GroupTitle group={item.group} selection={selection} />
         ) : (
           <View style={styles.row}>{renderServer(item.server)}</View>
         )
       }
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

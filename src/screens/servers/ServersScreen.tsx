@@ -5,10 +5,8 @@ import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { IconButton } from '@/components/ui/IconButton';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
-import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { SearchField } from '@/components/ui/SearchField';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { SwipeActions } from '@/components/ui/SwipeActions';
@@ -20,24 +18,27 @@ import { describeFailure } from '@/services/remote/describeFailure';
 import { filterServers } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
-import { selectSession, type SessionsState } from '@/stores/sessions/sessionsStore';
+import { selectSession } from '@/stores/sessions/sessionsStore';
 
+import { RunBanner } from '../multi-run/RunBanner';
+import { RunLauncher } from '../multi-run/RunLauncher';
 import { DeleteServerSheet } from './DeleteServerSheet';
 import { ServerCard } from './ServerCard';
 import { ServerList } from './ServerList';
+import { ServersHeader } from './ServersHeader';
+import { useServerSelection } from './useServerSelection';
 
-function selectConnectedCount({ sessions }: SessionsState): number {
-  return Object.values(sessions).filter((session) => session && isSessionOpen(session.state)).length;
-}
+/** From this many servers, PowerShell's own fan-out from one server is much faster than a phone's connections. */
+const MIN_FAN_OUT_HINT_SERVERS = 50;
 
 export function ServersScreen(): ReactElement {
   const navigation = useNavigation();
   const stores = useStores();
   const servers = useStore(stores.servers, (state) => state.servers);
-  const connectedCount = useStore(stores.sessions, selectConnectedCount);
   const isOnline = useStore(stores.network, (state) => state.isConnected);
   const [searchText, setSearchText] = useState('');
   const matchingServers = useMemo(() => filterServers(servers, searchText), [servers, searchText]);
+  const selection = useServerSelection(servers);
   const menu = useSheetTarget<Server>();
   const deletion = useSheetTarget<Server>();
 
@@ -81,6 +82,15 @@ export function ServersScreen(): ReactElement {
   }
 
   function renderServer(server: Server): ReactElement {
+    if (selection.isActive) {
+      return (
+        <ServerCard
+          server={server}
+          isSelected={selection.areSelected([server])}
+          onPress={() => selection.toggleServers([server])}
+        />
+      );
+    }
     return (
       // The key keeps a recycled row from showing the previous server's open actions.
       <SwipeActions key={server.id} actions={createSwipeActions(server)}>
@@ -98,18 +108,28 @@ export function ServersScreen(): ReactElement {
   return (
     <Screen
       header={
-        <ScreenHeader
-          title="Servers"
-          subtitle={servers.length > 0 ? `${connectedCount} connected` : undefined}
-          trailing={<IconButton icon="plus" label="New server" onPress={addServer} />}
+        <ServersHeader
+          serverCount={servers.length}
+          matchingServers={matchingServers}
+          selection={selection}
+          onAddServer={addServer}
         />
       }
+      footer={selection.isActive && <RunLauncher servers={selection.selectedServers} onStarted={selection.end} />}
     >
       <View style={styles.controls}>
         {!isOnline && (
           <StatusBanner tone="warning" icon="wifi-off" title={describeFailure({ kind: 'offline' }).title} />
         )}
         <UnreadableRecordsBanner />
+        <RunBanner isSelecting={selection.isActive} />
+        {selection.selectedServers.length >= MIN_FAN_OUT_HINT_SERVERS && (
+          <StatusBanner
+            tone="info"
+            title="Hundreds of machines?"
+            message="The script template “Many computers at once” reaches them all from one server."
+          />
+        )}
         {servers.length > 0 && (
           <SearchField placeholder="Search servers" value={searchText} onChangeText={setSearchText} />
         )}
@@ -126,7 +146,9 @@ export function ServersScreen(): ReactElement {
       {servers.length > 0 && matchingServers.length === 0 && (
         <EmptyState icon="magnify" title="No matching servers" message="Search by name, host, username or group." />
       )}
-      {matchingServers.length > 0 && <ServerList servers={matchingServers} renderServer={renderServer} />}
+      {matchingServers.length > 0 && (
+        <ServerList servers={matchingServers} selection={selection} renderServer={renderServer} />
+      )}
       {menu.target && (
         <MenuSheet
           isVisible={menu.isVisible}

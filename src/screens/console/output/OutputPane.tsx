@@ -1,14 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View, type NativeScrollEvent } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 
 import { ListCell } from '@/components/ListCell';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
-import { textStyles } from '@/components/ui/textStyles';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useCopyText } from '@/hooks/useCopyText';
@@ -20,17 +18,14 @@ import { formatCount } from '@/utils/formatCount';
 
 import { getStatusAppearance } from '../commandStatus';
 import { BlockFooter } from './BlockFooter';
-import { BLOCK_INSET_WIDTH } from './BlockFrame';
 import { BlockHeader } from './BlockHeader';
 import { usePanPosition } from './HorizontalPan';
 import { OutputRow } from './OutputRow';
 import { RunningFooter } from './RunningFooter';
 import type { OutputSearch } from './useOutputSearch';
+import { useOutputWidths } from './useOutputWidths';
 import { useOutputWindow } from './useOutputWindow';
 
-/** JetBrains Mono advances 0.6 em a character. */
-const CHARACTER_WIDTH = textStyles.codeSmall.fontSize * 0.6;
-const MAX_FONT_SCALE = 2;
 /** The list counts as scrolled to its end within this distance. */
 const END_TOLERANCE = 24;
 
@@ -49,11 +44,8 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
   const panPosition = usePanPosition();
   const copyText = useCopyText();
   const [prefersWrapping, setPrefersWrapping] = useState(false);
-  const { width, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
+  const { textWidth, getOverflowWidth } = useOutputWidths();
 
-  const textWidth = width - insets.left - insets.right - BLOCK_INSET_WIDTH;
-  const characterWidth = CHARACTER_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
   // A match could lie beyond the right edge.
   const isWrapped = prefersWrapping || search.isOpen;
   const isFollowing = outputWindow.isFollowing && !search.isOpen;
@@ -96,7 +88,7 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
 
   function renderRow(line: OutputLine, index: number): ReactElement | null {
     const block = line.blockId === null ? undefined : output.blocks.get(line.blockId);
-    const overflowWidth = Math.max(0, (block?.columnCount ?? 0) * characterWidth - textWidth);
+    const overflowWidth = getOverflowWidth(block);
     if (line.kind === 'input') return block ? <BlockHeader block={block} /> : null;
     if (line.kind === 'footer') return block ? renderFooter(block, overflowWidth > 0) : null;
     return (

@@ -1,16 +1,15 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { ProgressBar } from '@/components/ui/ProgressBar';
 import { StateDot } from '@/components/ui/StateDot';
 import { spacing } from '@/constants/theme';
+import { useElapsedMs } from '@/hooks/useElapsedMs';
 import type { ProgressUpdate } from '@/services/remote/RemoteSession';
 import { formatDuration } from '@/utils/formatDuration';
 
 import { BlockFrame } from './BlockFrame';
-
-const TICK_MS = 1000;
 
 interface RunningFooterProps {
   startedAt: number;
@@ -19,12 +18,7 @@ interface RunningFooterProps {
 }
 
 export function RunningFooter({ startedAt, isStopping, progress }: RunningFooterProps): ReactElement {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const timer = setInterval(() => setNow(Date.now()), TICK_MS);
-    return () => clearInterval(timer);
-  }, []);
-  const elapsedMs = Math.floor((now - startedAt) / TICK_MS) * TICK_MS;
+  const elapsedMs = useElapsedMs(startedAt);
 
   return (
     <BlockFrame part="bottom" edgeColor="accent">
