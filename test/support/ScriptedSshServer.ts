@@ -104,14 +104,22 @@ export class ScriptedSshServer {
     };
   }
 
-  /** Runs up to the client's first USERAUTH_REQUEST, which stays unanswered. */
-  async advanceToAuthentication(): Promise<void> {
+  async advanceToServiceRequest(): Promise<void> {
     await this.exchangeVersions();
     this.sendProposal();
     const completeExchange = await this.sendKeyExchangeReply();
     await completeExchange();
     await this.receiveMessage(MessageType.SERVICE_REQUEST);
+  }
+
+  /** Returns the client's first USERAUTH_REQUEST, which stays unanswered. */
+  acceptService(): Promise<SshMessage> {
     this.sendMessage(MessageType.SERVICE_ACCEPT, encodeString('ssh-userauth'));
-    await this.receiveMessage(MessageType.USERAUTH_REQUEST);
+    return this.receiveMessage(MessageType.USERAUTH_REQUEST);
+  }
+
+  async advanceToAuthentication(): Promise<void> {
+    await this.advanceToServiceRequest();
+    await this.acceptService();
   }
 }

@@ -1,4 +1,4 @@
-/** RFC 4250 section 4.1.2. The numbers 60 and 61 depend on the authentication method. */
+/** RFC 4250 section 4.1.2 and RFC 8308. The numbers 60 and 61 depend on the authentication method. */
 export const MessageType = {
   DISCONNECT: 1,
   IGNORE: 2,
@@ -6,6 +6,7 @@ export const MessageType = {
   DEBUG: 4,
   SERVICE_REQUEST: 5,
   SERVICE_ACCEPT: 6,
+  EXT_INFO: 7,
   KEXINIT: 20,
   NEWKEYS: 21,
   KEX_ECDH_INIT: 30,

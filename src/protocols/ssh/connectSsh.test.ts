@@ -1,14 +1,19 @@
+import { generateKeyPairSync } from 'node:crypto';
+
 import { MAX_SSH_BUFFERED_BYTES, MAX_SSH_PACKET_BYTES } from '@/constants/limits';
 import { ScriptedSshServer } from '@test/support/ScriptedSshServer';
 
 import { connectSsh, type SshOptions } from './connectSsh';
 import { encodeBoolean, encodeString, encodeUint32 } from './encoding';
+import { decodePkcs1Key } from './keys/derFormats';
 import { createEd25519Key } from './keys/PrivateKey';
 import { MessageType } from './MessageType';
 import type { SshError } from './SshError';
+import { decodeServerProposal } from './transport/negotiation';
 
 const OTHER_KEY = createEd25519Key(new Uint8Array(32).fill(2));
 const PASSWORD = 'saved password';
+const UNKNOWN_MESSAGE_TYPE = 15;
 
 let server: ScriptedSshServer;
 
@@ -56,6 +61,15 @@ describe('version exchange', () => {
     server.clientStream.close();
 
     await expect(connecting).rejects.toMatchObject({ kind: 'protocolViolation' });
+  });
+
+  it('reports the text of a server that refuses the connection', async () => {
+    const { connecting } = startClient();
+
+    server.sendBytes('Exceeded MaxStartups\r\n');
+    server.clientStream.close();
+
+    await expect(connecting).rejects.toMatchObject({ serverText: 'Exceeded MaxStartups\n' });
   });
 
   it('rejects endless text without a version', async () => {
@@ -120,6 +134,36 @@ describe('the first key exchange', () => {
     await completeExchange();
 
     expect((await server.receiveMessage(MessageType.SERVICE_REQUEST)).readText()).toBe('ssh-userauth');
+  });
+
+  it('rejects an unknown message in strict mode', async () => {
+    const { connecting } = startClient();
+    await server.exchangeVersions();
+    server.sendProposal();
+
+    server.sendMessage(UNKNOWN_MESSAGE_TYPE);
+
+    await expect(connecting).rejects.toThrow(`Message type ${UNKNOWN_MESSAGE_TYPE} is not expectedType 31`);
+  });
+
+  it('requests EXT_INFO', async () => {
+    startClient();
+    await server.exchangeVersions();
+
+    server.sendProposal();
+
+    const proposal = decodeServerProposal(await server.receiveMessage(MessageType.KEXINIT));
+    expect(proposal.keyExchangeNames).toContain('ext-info-c');
+  });
+
+  it('disconnects with KEY_EXCHANGE_FAILED when the shared secret is zero', async () => {
+    startClient();
+    await server.exchangeVersions();
+    server.sendProposal();
+
+    await server.sendKeyExchangeReply({ ephemeralPublicKey: new Uint8Array(32) });
+
+    expect((await server.receiveMessage(MessageType.DISCONNECT)).readUint32()).toBe(3);
   });
 
   it('offers no encrypt-then-MAC algorithm without strict mode', async () => {
@@ -235,6 +279,19 @@ describe('authentication', () => {
     expect(await askQuestions('Code: ', 'Password: ')).toEqual(['typed answer', PASSWORD]);
   });
 
+  it('shows the name and the instruction of a challenge without prompts', async () => {
+    const onBanner = jest.fn();
+    startClient({ onBanner });
+    await server.advanceToAuthentication();
+    await selectMethods('keyboard-interactive');
+
+    const texts = ['Second factor', 'Approve the request on your phone', ''].map(encodeString);
+    server.sendMessage(MessageType.USERAUTH_INFO_REQUEST, ...texts, encodeUint32(0));
+    await server.receiveMessage(MessageType.USERAUTH_INFO_RESPONSE);
+
+    expect(onBanner.mock.calls).toEqual([['Second factor'], ['Approve the request on your phone']]);
+  });
+
   it('reports an expired password', async () => {
     const { connecting } = startClient();
     await server.advanceToAuthentication();
@@ -243,6 +300,50 @@ describe('authentication', () => {
     server.sendMessage(MessageType.USERAUTH_PASSWD_CHANGEREQ, encodeString(''), encodeString(''));
 
     await expect(connecting).rejects.toMatchObject({ reason: 'passwordExpired' });
+  });
+});
+
+describe('EXT_INFO', () => {
+  const { privateKey: rsaKey } = generateKeyPairSync('rsa', { modulusLength: 2048 });
+  const privateKey = decodePkcs1Key(rsaKey.export({ type: 'pkcs1', format: 'der' }));
+
+  function sendExtensions(extensions: Record<string, string>) {
+    const fields = Object.entries(extensions).flat().map(encodeString);
+    server.sendMessage(MessageType.EXT_INFO, encodeUint32(fields.length / 2), ...fields);
+  }
+
+  it.each<[string, Record<string, string>]>([
+    ['rsa-sha2-256', { 'other@example.com': '\0\u0001', 'server-sig-algs': 'ssh-ed25519,rsa-sha2-256' }],
+    ['rsa-sha2-512', { 'server-sig-algs': 'rsa-sha2-256,rsa-sha2-512' }],
+    ['rsa-sha2-512', { 'server-sig-algs': 'ssh-rsa' }],
+    ['rsa-sha2-512', {}],
+  ])('selects %s for an RSA key given %j', async (expectedAlgorithm, extensions) => {
+    startClient({ privateKey });
+    await server.advanceToServiceRequest();
+
+    sendExtensions(extensions);
+    const request = await server.acceptService();
+
+    expect(Buffer.from(request.bytes).toString()).toContain(expectedAlgorithm);
+  });
+
+  it('is accepted directly before USERAUTH_SUCCESS', async () => {
+    const { connecting } = startClient();
+    await server.advanceToAuthentication();
+
+    sendExtensions({ 'server-sig-algs': 'ssh-ed25519' });
+    server.sendMessage(MessageType.USERAUTH_SUCCESS);
+
+    await expect(connecting).resolves.toBeDefined();
+  });
+
+  it('is rejected when its count exceeds its content', async () => {
+    const { connecting } = startClient();
+    await server.advanceToServiceRequest();
+
+    server.sendMessage(MessageType.EXT_INFO, encodeUint32(2 ** 32 - 1));
+
+    await expect(connecting).rejects.toMatchObject({ kind: 'protocolViolation' });
   });
 });
 
@@ -291,7 +392,7 @@ describe('after authentication', () => {
     expect(await receiveData()).toBe('held');
   });
 
-  it.each(['USERAUTH_SUCCESS', 'NEWKEYS', 'KEX_ECDH_REPLY', 'CHANNEL_DATA'] as const)(
+  it.each(['USERAUTH_SUCCESS', 'EXT_INFO', 'NEWKEYS', 'KEX_ECDH_REPLY', 'CHANNEL_DATA'] as const)(
     'rejects an unsolicited %s',
     async (name) => {
       const { failure } = await signIn();
@@ -305,9 +406,20 @@ describe('after authentication', () => {
   it('answers an unknown message with its sequence number', async () => {
     await signIn();
 
-    server.sendMessage(200);
+    server.sendMessage(UNKNOWN_MESSAGE_TYPE);
 
     expect((await server.receiveMessage(MessageType.UNIMPLEMENTED)).readUint32()).toBe(2);
+  });
+
+  it('answers an unknown message during a rekey', async () => {
+    await signIn();
+    server.sendProposal();
+    await server.receiveMessage(MessageType.KEXINIT);
+    await server.receiveMessage(MessageType.KEX_ECDH_INIT);
+
+    server.sendMessage(UNKNOWN_MESSAGE_TYPE);
+
+    expect((await server.receiveMessage(MessageType.UNIMPLEMENTED)).readUint32()).toBe(3);
   });
 
   it('refuses a channel that the server opens', async () => {

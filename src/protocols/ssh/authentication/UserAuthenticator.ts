@@ -11,6 +11,7 @@ import type { SshMessage } from '../SshMessage';
 import type { SshTransport } from '../transport/SshTransport';
 import { AuthenticationError, type RefusalReason } from './AuthenticationError';
 import { decodeChallenge, findPasswordPromptIndex, type Challenge } from './challenges';
+import { decodeServerSignatureAlgorithms } from './extensionInfo';
 
 export interface AuthenticationOptions {
   username: string;
@@ -38,6 +39,7 @@ const PASSWORD_CHALLENGE: Challenge = { name: '', instruction: '', prompts: [{ t
 export class UserAuthenticator {
   private unsentPassword: string | undefined;
   private isServiceAccepted = false;
+  private serverSignatureAlgorithms: string[] = [];
   /** What a failure of the current attempt means. `null` while the attempt has presented no credential. */
   private refusalReason: RefusalReason | null = null;
 
@@ -92,7 +94,7 @@ export class UserAuthenticator {
     };
 
     let outcome: Outcome = { status: 'failed', serverMethods: [] };
-    for (const algorithm of listSignatureAlgorithms(getKeyType(key))) {
+    for (const algorithm of await this.selectSignatureAlgorithms(key)) {
       // An RSA signature takes up to two seconds on Hermes, so the server first confirms the key and the algorithm.
       if (key.kind === 'rsa') {
         const reply = await this.exchangeMessage(encodeKeyRequest(algorithm, false));
@@ -107,6 +109,16 @@ export class UserAuthenticator {
       return decodeOutcome(await this.exchangeMessage(concatBytes(request, encodeString(signature))));
     }
     return outcome;
+  }
+
+  /** RFC 8332 section 3.3: a request with an algorithm that the server lacks counts as a failed attempt. */
+  private async selectSignatureAlgorithms(key: PrivateKey): Promise<string[]> {
+    const algorithms = listSignatureAlgorithms(getKeyType(key));
+    if (algorithms.length === 1) return algorithms;
+    // EXT_INFO is optional, and precedes SERVICE_ACCEPT.
+    await this.waitForService();
+    const listedAlgorithms = algorithms.filter((algorithm) => this.serverSignatureAlgorithms.includes(algorithm));
+    return listedAlgorithms.length > 0 ? listedAlgorithms : algorithms;
   }
 
   private async attemptPassword(): Promise<Outcome> {
@@ -143,8 +155,9 @@ export class UserAuthenticator {
     if (prompts.length > 0) {
       answers = await this.transport.waitWhileOpen(this.options.askUser({ ...challenge, prompts }));
       this.refusalReason = 'answersRefused';
-    } else if (challenge.instruction !== '') {
-      this.options.onBanner(challenge.instruction);
+    } else {
+      // RFC 4256 section 3.2: the texts are displayed even without a prompt.
+      for (const text of [challenge.name, challenge.instruction]) if (text !== '') this.options.onBanner(text);
     }
     if (password === undefined || passwordIndex < 0) return answers;
     this.unsentPassword = undefined;
@@ -159,16 +172,28 @@ export class UserAuthenticator {
 
   private async exchangeMessage(request: Uint8Array): Promise<SshMessage> {
     this.transport.sendMessage(request);
-    if (!this.isServiceAccepted) {
-      (await this.transport.receiveMessage()).assertType(MessageType.SERVICE_ACCEPT);
-      this.isServiceAccepted = true;
+    await this.waitForService();
+    return this.receiveReply();
+  }
+
+  private async waitForService(): Promise<void> {
+    if (this.isServiceAccepted) return;
+    (await this.receiveReply()).assertType(MessageType.SERVICE_ACCEPT);
+    this.isServiceAccepted = true;
+  }
+
+  /** Handles the messages that the server may send ahead of a reply. */
+  private async receiveReply(): Promise<SshMessage> {
+    for (;;) {
+      const message = await this.transport.receiveMessage();
+      if (message.type === MessageType.USERAUTH_BANNER) {
+        this.options.onBanner(message.readText());
+      } else if (message.type === MessageType.EXT_INFO) {
+        this.serverSignatureAlgorithms = decodeServerSignatureAlgorithms(message);
+      } else {
+        return message;
+      }
     }
-    let reply = await this.transport.receiveMessage();
-    while (reply.type === MessageType.USERAUTH_BANNER) {
-      this.options.onBanner(reply.readText());
-      reply = await this.transport.receiveMessage();
-    }
-    return reply;
   }
 }
 

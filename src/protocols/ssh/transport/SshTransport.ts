@@ -39,6 +39,7 @@ interface PendingExchange {
 const CLIENT_VERSION = utf8fromString('SSH-2.0-Poshdeck');
 /** RFC 4253 section 9. The byte limit also keeps sequence numbers from wrapping under one key. */
 const DEFAULT_REKEY_LIMITS = { byteCount: 2 ** 30, durationMs: 60 * 60_000 };
+const DISCONNECT_KEY_EXCHANGE_FAILED = 3;
 const DISCONNECT_BY_APPLICATION = 11;
 const KNOWN_MESSAGE_TYPES = new Set<number>(Object.values(MessageType));
 const IGNORED_MESSAGE_TYPES = new Set<number>([MessageType.IGNORE, MessageType.UNIMPLEMENTED, MessageType.DEBUG]);
@@ -107,17 +108,11 @@ export class SshTransport {
   async receiveMessage(): Promise<SshMessage> {
     for (;;) {
       const message = await this.readMessage();
-      if (message.type === MessageType.KEXINIT) {
-        await this.exchangeKeys(decodeServerProposal(message));
-      } else if (KNOWN_MESSAGE_TYPES.has(message.type)) {
+      if (message.type !== MessageType.KEXINIT) {
         this.rekeyIfDue();
         return message;
-      } else {
-        // RFC 4253 section 11.4.
-        this.sendMessage(
-          encodeMessage(MessageType.UNIMPLEMENTED, encodeUint32(this.packets.lastReceivedSequenceNumber)),
-        );
       }
+      await this.exchangeKeys(decodeServerProposal(message));
     }
   }
 
@@ -132,24 +127,39 @@ export class SshTransport {
   }
 
   disconnect(): void {
-    const reasonCode = encodeUint32(DISCONNECT_BY_APPLICATION);
-    this.packets.writePayload(encodeMessage(MessageType.DISCONNECT, reasonCode, encodeString(''), encodeString('')));
+    this.sendDisconnect(DISCONNECT_BY_APPLICATION);
     this.abort(new SshError('connectionLost', 'The client disconnected'));
   }
 
+  private sendDisconnect(reasonCode: number): void {
+    const emptyText = encodeString('');
+    this.packets.writePayload(encodeMessage(MessageType.DISCONNECT, encodeUint32(reasonCode), emptyText, emptyText));
+  }
+
+  private async readPayload(): Promise<Uint8Array> {
+    const payload = await this.packets.readPayload();
+    return this.inflater ? this.inflater.inflatePayload(payload) : payload;
+  }
+
+  /** Handles the messages that may arrive at any time, RFC 4253 section 11, and returns the next other one. */
   private async readMessage(): Promise<SshMessage> {
-    // Strict key exchange allows no other message until the first exchange has ended.
-    const canIgnoreMessages = !this.preferences.isStrict || this.firstExchange !== null;
+    const isStrictFirstExchange = this.preferences.isStrict && this.firstExchange === null;
     for (;;) {
-      const payload = await this.packets.readPayload();
-      const message = new SshMessage(this.inflater ? this.inflater.inflatePayload(payload) : payload);
+      const message = new SshMessage(await this.readPayload());
       if (message.type === MessageType.DISCONNECT) {
         const reasonCode = message.readUint32();
         throw new SshError('disconnected', `The server disconnected with reasonCode ${reasonCode}`, {
           serverText: message.readText(),
         });
       }
-      if (!canIgnoreMessages || !IGNORED_MESSAGE_TYPES.has(message.type)) return message;
+      // Strict key exchange skips no message, so the caller rejects any that it does not expect.
+      if (isStrictFirstExchange) return message;
+      if (!KNOWN_MESSAGE_TYPES.has(message.type)) {
+        const sequenceNumber = encodeUint32(this.packets.lastReceivedSequenceNumber);
+        this.packets.writePayload(encodeMessage(MessageType.UNIMPLEMENTED, sequenceNumber));
+      } else if (!IGNORED_MESSAGE_TYPES.has(message.type)) {
+        return message;
+      }
     }
   }
 
@@ -181,8 +191,8 @@ export class SshTransport {
       sessionId: this.firstExchange?.sessionId,
     });
     this.packets.writePayload(exchange.encodeInit());
-    if (algorithms.isGuessWrong) await this.readMessage();
-    const result = exchange.processReply((await this.readMessage()).assertType(MessageType.KEX_ECDH_REPLY));
+    if (algorithms.isGuessWrong) await this.readPayload();
+    const result = this.processReply(exchange, (await this.readMessage()).assertType(MessageType.KEX_ECDH_REPLY));
     await this.verifyHostKey(result.hostKeyBlob);
 
     this.packets.writePayload(encodeMessage(MessageType.NEWKEYS));
@@ -196,6 +206,16 @@ export class SshTransport {
     this.pendingExchange = null;
     for (const payload of queue) this.packets.writePayload(payload);
     return result;
+  }
+
+  /** RFC 8731 section 3: an invalid point ends the session with DISCONNECT. An invalid signature does too. */
+  private processReply(exchange: KeyExchange, reply: SshMessage): KeyExchangeResult {
+    try {
+      return exchange.processReply(reply);
+    } catch (error) {
+      this.sendDisconnect(DISCONNECT_KEY_EXCHANGE_FAILED);
+      throw error;
+    }
   }
 
   private async verifyHostKey(hostKeyBlob: Uint8Array): Promise<void> {

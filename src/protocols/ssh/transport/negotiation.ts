@@ -47,6 +47,8 @@ export interface NegotiatedAlgorithms {
 }
 
 const DELAYED_ZLIB = 'zlib@openssh.com';
+/** Listed among the key exchange methods, to request EXT_INFO (RFC 8308 section 2.1) and strict key exchange. */
+const FIRST_EXCHANGE_INDICATORS = ['ext-info-c', 'kex-strict-c-v00@openssh.com'];
 
 function listHostKeyAlgorithms({ hostKeyType = '' }: ClientPreferences): string[] {
   return [...new Set([...listSignatureAlgorithms(hostKeyType), ...SIGNATURE_ALGORITHMS])];
@@ -69,7 +71,7 @@ export function encodeClientProposal(preferences: ClientPreferences, isFirstExch
   const cipherNames = CIPHER_ALGORITHMS.map(getName);
   const macNames = listMacAlgorithms(preferences).map(getName);
   const nameLists = [
-    [...KEY_EXCHANGE_METHODS.map(getName), ...(isFirstExchange ? ['kex-strict-c-v00@openssh.com'] : [])],
+    [...KEY_EXCHANGE_METHODS.map(getName), ...(isFirstExchange ? FIRST_EXCHANGE_INDICATORS : [])],
     listHostKeyAlgorithms(preferences),
     cipherNames,
     cipherNames,

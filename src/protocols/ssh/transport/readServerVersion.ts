@@ -10,11 +10,13 @@ const LINE_FEED = 0x0a;
 /** RFC 4253 section 4.2. Skips the lines before the version, and returns its bytes without the line ending. */
 export async function readServerVersion(reader: StreamReader): Promise<Uint8Array> {
   let lineBytes: number[] = [];
-  let hasPreamble = false;
+  let preamble = '';
 
   for (let byteCount = 0; byteCount < MAX_PREAMBLE_BYTES; byteCount += 1) {
     const [byte = 0] = await reader.readBytes(1).catch((cause: unknown) => {
-      throw hasPreamble ? new SshProtocolError('The server sent text without an SSH version', { cause }) : cause;
+      if (preamble === '') throw cause;
+      // A server explains a refusal this way, as OpenSSH does with `Exceeded MaxStartups`.
+      throw new SshProtocolError('The server sent text without an SSH version', { cause, serverText: preamble });
     });
     if (byte !== LINE_FEED) {
       lineBytes.push(byte);
@@ -28,7 +30,7 @@ export async function readServerVersion(reader: StreamReader): Promise<Uint8Arra
       throw new SshError('noCommonAlgorithm', 'The protocol version is not 2.0', { serverText: line });
     }
     lineBytes = [];
-    hasPreamble = true;
+    preamble += `${line}\n`;
   }
   throw new SshProtocolError(`No SSH version within MAX_PREAMBLE_BYTES ${MAX_PREAMBLE_BYTES}`);
 }

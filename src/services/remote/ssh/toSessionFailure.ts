@@ -39,6 +39,11 @@ export function toSessionFailure(error: unknown): SessionFailure {
     case 'connectionLost':
       return { kind: 'connectionLost' };
     case 'protocolViolation':
+      if (!serverText) return { kind: 'protocolError' };
+      return {
+        kind: 'protocolError',
+        detail: `It said “${serverText}” and closed the connection. Check the host and port, or wait and try again.`,
+      };
     case 'requestRefused':
       return { kind: 'protocolError' };
   }
