@@ -19,6 +19,8 @@ export interface SecretPrompt {
   wasRefused: boolean;
   /** Offers `shouldShare`. */
   canShare?: boolean;
+  /** `false` when the caller stores nothing. */
+  canRemember: boolean;
   respond(answer: EnteredSecret | null): void;
 }
 
@@ -36,7 +38,7 @@ interface PromptsState {
   /** Resolves to `null` when the user cancels or `signal` aborts. */
   requestSecret: (
     server: Server,
-    options?: { wasRefused?: boolean; canShare?: boolean; signal?: AbortSignal },
+    options?: { wasRefused?: boolean; canShare?: boolean; canRemember?: boolean; signal?: AbortSignal },
   ) => Promise<EnteredSecret | null>;
   /** Removes the prompt, then calls `respond`. A second answer to the same prompt is ignored. */
   answerPrompt: (promptId: number, respond: () => void) => void;
@@ -85,7 +87,7 @@ export function createPromptsStore(): PromptsStore {
         });
       },
 
-      requestSecret(server, { wasRefused = false, canShare, signal } = {}) {
+      requestSecret(server, { wasRefused = false, canShare, canRemember = true, signal } = {}) {
         if (signal?.aborted) return Promise.resolve(null);
         return new Promise((resolve) => {
           const promptId = enqueuePrompt(server.name, {
@@ -93,6 +95,7 @@ export function createPromptsStore(): PromptsStore {
             server,
             wasRefused,
             canShare,
+            canRemember,
             respond: resolve,
           });
           signal?.addEventListener('abort', () => get().answerPrompt(promptId, () => resolve(null)));

@@ -48,15 +48,15 @@ async function testSignIn(
   const { server, signal } = test;
   const prompts = stores.prompts.getState();
   const jumpHosts = await stores.sessions.getState().resolveJumpHosts(server, signal);
-  const secret = test.secret ?? (await prompts.requestSecret(server, { signal }))?.secret;
+  const secret = test.secret ?? (await prompts.requestSecret(server, { signal, canRemember: false }))?.secret;
   if (secret === undefined || signal.aborted) throw new SessionError({ kind: 'cancelled' });
 
   const session = services.createSession(server);
   let startTime = Date.now();
   prompts.forwardPrompts(session, server.name);
+  // The time that the user spent on a fingerprint or a code says nothing about the connection.
+  session.on('prompt', () => (startTime = Date.now()));
   session.on('hostKeyTrusted', (serverId, trustedHostKey) => {
-    // The time that the user spent reading the fingerprint says nothing about the connection.
-    startTime = Date.now();
     if (serverId === server.id) test.onHostKeyTrusted(trustedHostKey);
     // If the write fails, the next connection asks again.
     else

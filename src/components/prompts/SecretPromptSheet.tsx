@@ -14,7 +14,7 @@ import { StopRunButton } from './StopRunButton';
 
 export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactElement {
   const { prompt, serverName, isVisible, onAnswer, onHidden } = props;
-  const { server, wasRefused, canShare } = prompt;
+  const { server, wasRefused, canShare, canRemember } = prompt;
   const [secret, setSecret] = useState('');
   const [shouldRemember, setShouldRemember] = useState(server.secretRef !== undefined);
   const [shouldShare, setShouldShare] = useState(false);
@@ -66,12 +66,14 @@ export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactE
           onChange={setShouldShare}
         />
       )}
-      <SwitchRow
-        label={`Remember ${secretName}`}
-        description="Kept in this phone’s secure storage"
-        value={shouldRemember}
-        onChange={setShouldRemember}
-      />
+      {canRemember && (
+        <SwitchRow
+          label={`Remember ${secretName}`}
+          description="Kept in this phone’s secure storage"
+          value={shouldRemember}
+          onChange={setShouldRemember}
+        />
+      )}
     </Sheet>
   );
 }

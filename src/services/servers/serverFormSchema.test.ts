@@ -1,5 +1,5 @@
 import { settingsSchema } from '../storage/settingsSchema';
-import { serverFormSchema, type ServerFormValues } from './serverFormSchema';
+import { createServerFormSchema, type ServerFormValues } from './serverFormSchema';
 import { createFormValues } from './serverFormValues';
 
 function listInvalidFields(overrides: Partial<ServerFormValues>) {
@@ -10,7 +10,13 @@ function listInvalidFields(overrides: Partial<ServerFormValues>) {
     username: 'ops',
     ...overrides,
   };
-  return [...new Set(serverFormSchema.safeParse(values).error?.issues.map(({ path }) => path[0]))];
+  return [
+    ...new Set(
+      createServerFormSchema(null)
+        .safeParse(values)
+        .error?.issues.map(({ path }) => path[0]),
+    ),
+  ];
 }
 
 it.each<[string, Partial<ServerFormValues>]>([

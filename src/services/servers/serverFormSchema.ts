@@ -2,6 +2,8 @@ import { z } from 'zod';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 
+import { selectSecret, type StoredSecret } from './selectSecret';
+
 const HOSTNAME_PATTERN = /^(?=.{1,253}$)[\w-]+(\.[\w-]+)*\.?$/;
 const LENGTH_MESSAGE = `Use at most ${MAX_NAME_LENGTH} characters.`;
 
@@ -20,38 +22,42 @@ const nameSchema = z
   .trim()
   .refine((name) => [...name].length <= MAX_NAME_LENGTH, LENGTH_MESSAGE);
 
-export const serverFormSchema = z
-  .object({
-    protocol: z.enum(['web', 'ssh']),
-    name: nameSchema.min(1, 'Enter a name for this server.'),
-    host: z
-      .string()
-      .trim()
-      .min(1, 'Enter a host name or IP address.')
-      .refine((host) => !/^http:/i.test(host), 'A gateway needs an address that starts with https://.')
-      .refine(isValidHost, 'Enter a host name such as dc01.corp.example, or an IP address.'),
-    port: portTextSchema,
-    username: z.string().trim().min(1, 'Enter the username to sign in with.'),
-    group: nameSchema,
-    authMethod: z.enum(['password', 'key']),
-    password: z.string(),
-    privateKey: z.string().nullable(),
-    shouldRemember: z.boolean(),
-    jumpServerId: z.string().nullable(),
-    computerName: z.string().trim(),
-    gatewayPath: z.string().trim(),
-    configurationName: z.string().trim(),
-  })
-  .superRefine((values, context) => {
+const fieldsSchema = z.object({
+  protocol: z.enum(['web', 'ssh']),
+  name: nameSchema.min(1, 'Enter a name for this server.'),
+  host: z
+    .string()
+    .trim()
+    .min(1, 'Enter a host name or IP address.')
+    .refine((host) => !/^http:/i.test(host), 'A gateway needs an address that starts with https://.')
+    .refine(isValidHost, 'Enter a host name such as dc01.corp.example, or an IP address.'),
+  port: portTextSchema,
+  username: z.string().trim().min(1, 'Enter the username to sign in with.'),
+  group: nameSchema,
+  authMethod: z.enum(['password', 'key']),
+  /** `password` and `privateKey` hold only what the user entered. `selectSecret` falls back on the stored secret. */
+  password: z.string(),
+  privateKey: z.string().nullable(),
+  isKeyGenerated: z.boolean(),
+  shouldRemember: z.boolean(),
+  jumpServerId: z.string().nullable(),
+  computerName: z.string().trim(),
+  gatewayPath: z.string().trim(),
+  configurationName: z.string().trim(),
+});
+
+export type ServerFormValues = z.infer<typeof fieldsSchema>;
+
+export function createServerFormSchema(storedSecret: StoredSecret | null): typeof fieldsSchema {
+  return fieldsSchema.superRefine((values, context) => {
     const addError = (field: string, message: string): void =>
       context.addIssue({ code: 'custom', path: [field], message });
     if (values.protocol === 'web') {
       if (values.computerName !== '' && !isValidHost(values.computerName))
         addError('computerName', 'Enter a computer name such as sql02.');
       if (/[\s?#\\:]|\/\//.test(values.gatewayPath)) addError('gatewayPath', 'Enter a path such as /pswa.');
-    } else if (values.authMethod === 'key' && values.shouldRemember && values.privateKey === null) {
+    } else if (values.authMethod === 'key' && values.shouldRemember && selectSecret(values, storedSecret) === null) {
       addError('privateKey', 'Paste, pick or generate a key.');
     }
   });
-
-export type ServerFormValues = z.infer<typeof serverFormSchema>;
+}

@@ -27,6 +27,7 @@ export function createFormValues(settings: Settings, server?: Server): ServerFor
     authMethod: server?.authMethod ?? 'password',
     password: '',
     privateKey: null,
+    isKeyGenerated: false,
     shouldRemember: !server || server.secretRef !== undefined,
     jumpServerId: server?.jumpServerId ?? null,
     computerName: server?.computerName ?? DEFAULT_COMPUTER_NAME,

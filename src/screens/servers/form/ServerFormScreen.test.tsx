@@ -3,6 +3,7 @@ import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { generatePrivateKey } from '@/services/remote/ssh/privateKeys';
 import type { Server } from '@/services/storage/serverSchema';
 import type { AppStores } from '@/stores/createAppStores';
+import { FAKE_HOST_KEY } from '@dev/FakeRemoteSession';
 import { createServer } from '@test/support/createServer';
 import { createReadableFile } from '@test/support/createTestServices';
 import { renderApp } from '@test/support/renderApp';
@@ -103,6 +104,57 @@ it.each([
   expect(await screen.findByText(expectedText)).toBeOnTheScreen();
 });
 
+it('tests an address that is split into its fields at the same time', async () => {
+  await openNewForm();
+  await userEvent.type(screen.getByLabelText('Host'), ':2222', { skipBlur: true });
+
+  await pressButton('Test Connection');
+
+  expect(await screen.findByText(/^Connected in/)).toBeOnTheScreen();
+});
+
+it('removes the result of a test when the host changes', async () => {
+  await openNewForm();
+  await pressButton('Test Connection');
+  await screen.findByText(/^Connected in/);
+
+  await fillFields({ Host: 'other.test' });
+
+  expect(screen.queryByText(/^Connected in/)).toBeNull();
+});
+
+it('does not offer to remember a password that only a test asks for', async () => {
+  await openNewForm({ Password: '' });
+
+  await pressButton('Test Connection');
+
+  await screen.findByText('Sign in to DC-01');
+  expect(screen.queryAllByText('Remember password', { includeHiddenElements: true })).toHaveLength(1);
+});
+
+describe('a host key that was trusted during a test', () => {
+  async function trustHostKey() {
+    const app = await openNewForm({ Host: 'hostkey.test' });
+    await pressButton('Test Connection');
+    await pressButton('Trust and connect');
+    await screen.findByText(/^Connected in/);
+    return app;
+  }
+
+  it('is saved with the server', async () => {
+    const { stores } = await trustHostKey();
+
+    expect((await saveForm(stores)).server.trustedHostKey).toMatchObject(FAKE_HOST_KEY);
+  });
+
+  it('is not saved for another port', async () => {
+    const { stores } = await trustHostKey();
+    await fillFields({ Port: '2222' });
+
+    expect((await saveForm(stores)).server.trustedHostKey).toBeUndefined();
+  });
+});
+
 it('keeps the secret and the host key when only the name changes', async () => {
   const { stores } = await openEditForm();
   await fillFields({ 'Display name': 'DC-02' });
@@ -147,6 +199,36 @@ it('moves the saved key to a changed host on request', async () => {
   await pressButton('Use saved key');
 
   expect((await saveForm(stores)).secret).toBe(key);
+});
+
+it('keeps the saved key when the host is changed back', async () => {
+  const key = await generatePrivateKey();
+  const { stores } = await openEditForm({ authMethod: 'key', host: 'demo.test' }, key);
+  await fillFields({ Host: 'other.test' });
+  await fillFields({ Host: 'demo.test' });
+
+  expect((await saveForm(stores)).secret).toBe(key);
+});
+
+it('keeps the saved key when no replacement is added', async () => {
+  const key = await generatePrivateKey();
+  const { stores } = await openEditForm({ authMethod: 'key' }, key);
+
+  await pressButton('Replace key');
+
+  expect((await saveForm(stores)).secret).toBe(key);
+});
+
+it('stores a generated key even after Remember was turned off for the password', async () => {
+  const { stores } = await openNewForm();
+  await userEvent.press(screen.getByRole('radio', { name: 'Private key' }));
+  await pressButton('Generate');
+  await pressButton('Close');
+  await userEvent.press(await screen.findByRole('radio', { name: 'Password' }));
+  await userEvent.press(screen.getByRole('switch', { name: 'Remember password' }));
+  await userEvent.press(screen.getByRole('radio', { name: 'Private key' }));
+
+  expect((await saveForm(stores)).secret).toContain('BEGIN OPENSSH PRIVATE KEY');
 });
 
 it('copies the install command of a generated key', async () => {

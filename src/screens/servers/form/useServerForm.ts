@@ -5,13 +5,13 @@ import { v4 as createUuid } from 'uuid';
 
 import { MAX_NAME_LENGTH } from '@/constants/limits';
 import { useStores } from '@/contexts/AppContext';
-import { serverFormSchema, type ServerFormValues } from '@/services/servers/serverFormSchema';
+import { selectSecret, shouldRememberSecret, type StoredSecret } from '@/services/servers/selectSecret';
+import { createServerFormSchema, type ServerFormValues } from '@/services/servers/serverFormSchema';
 import {
   applyHostInput,
   applyProtocol,
   createFormValues,
   getServerFields,
-  isSameAccount,
   isSameEndpoint,
 } from '@/services/servers/serverFormValues';
 import type { Server, TrustedHostKey } from '@/services/storage/serverSchema';
@@ -22,8 +22,7 @@ export interface ServerForm {
   serverId: string;
   form: UseFormReturn<ServerFormValues>;
   values: ServerFormValues;
-  /** The secret of the edited or duplicated server. It applies only while the account is the same. */
-  storedSecret: { authMethod: Server['authMethod']; value: string; isForSameAccount: boolean } | null;
+  storedSecret: StoredSecret | null;
   testState: ConnectionTestState;
   setField: <Name extends keyof ServerFormValues>(name: Name, value: ServerFormValues[Name]) => void;
   setProtocol: (protocol: Server['protocol']) => void;
@@ -35,6 +34,8 @@ export interface ServerForm {
 }
 
 const COPY_SUFFIX = ' copy';
+/** Editing any other field cancels a running test and removes its result. */
+const UNTESTED_FIELD_NAMES = new Set(['name', 'group', 'shouldRemember']);
 
 function createCopyName(name: string): string {
   return [...name].slice(0, MAX_NAME_LENGTH - COPY_SUFFIX.length).join('') + COPY_SUFFIX;
@@ -49,6 +50,7 @@ export function useServerForm(
   const stores = useStores();
   const { settings } = stores.settings.getState();
   const editedServer = isDuplicate ? undefined : source;
+  const storedSecret = source && sourceSecret !== null ? { server: source, value: sourceSecret } : null;
   const [identity] = useState(() => ({
     id: editedServer?.id ?? createUuid(),
     createdAt: editedServer?.createdAt ?? new Date().toISOString(),
@@ -58,31 +60,23 @@ export function useServerForm(
   const { state: testState, startTest, resetTest } = useConnectionTest();
 
   const form = useForm<ServerFormValues>({
-    resolver: zodResolver(serverFormSchema),
+    resolver: zodResolver(createServerFormSchema(storedSecret)),
     defaultValues: {
       ...createFormValues(settings, source),
       ...(source && isDuplicate && { name: createCopyName(source.name) }),
-      privateKey: source?.authMethod === 'key' ? sourceSecret : null,
     },
   });
   const values = useWatch({ control: form.control, compute: (currentValues: ServerFormValues) => currentValues });
-  const { protocol, host, port, username, authMethod, password, privateKey, jumpServerId, gatewayPath } = values;
-  useEffect(resetTest, [
-    resetTest,
-    protocol,
-    host,
-    port,
-    username,
-    authMethod,
-    password,
-    privateKey,
-    jumpServerId,
-    gatewayPath,
-  ]);
-
-  const isForSameAccount = source !== undefined && isSameAccount(source, getServerFields(values));
-  const storedSecret =
-    source && sourceSecret !== null ? { authMethod: source.authMethod, value: sourceSecret, isForSameAccount } : null;
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback: ({ name }) => {
+          if (name && !UNTESTED_FIELD_NAMES.has(name)) resetTest();
+        },
+      }),
+    [form, resetTest],
+  );
 
   const setField: ServerForm['setField'] = (name, value) =>
     form.setValue<keyof ServerFormValues>(name, value, {
@@ -98,14 +92,6 @@ export function useServerForm(
 
   const splitHostInput = (): void => setChangedFields(applyHostInput(form.getValues(), settings));
 
-  // Another account must not inherit the saved key unless the user chooses it again.
-  const { setValue, getValues } = form;
-  const sourceKey = source?.authMethod === 'key' ? sourceSecret : null;
-  useEffect(() => {
-    if (isForSameAccount && getValues('privateKey') === null) setValue('privateKey', sourceKey);
-    if (!isForSameAccount && getValues('privateKey') === sourceKey) setValue('privateKey', null);
-  }, [isForSameAccount, sourceKey, getValues, setValue]);
-
   /** Returns `null` when a field is invalid. */
   async function validateForm(): Promise<{ server: Server; secret: string | null } | null> {
     splitHostInput();
@@ -117,8 +103,7 @@ export function useServerForm(
     const fields = getServerFields(validValues);
     const knownServer = [testedServer, editedServer].find((server) => server && isSameEndpoint(server, fields));
     const { trustedHostKey, startMethod } = knownServer ?? {};
-    const storedPassword = source && isSameAccount(source, fields) ? sourceSecret : null;
-    const secret = fields.authMethod === 'key' ? validValues.privateKey : validValues.password || storedPassword;
+    const secret = selectSecret(validValues, storedSecret);
     return { server: { ...identity, ...fields, trustedHostKey, startMethod }, secret };
   }
 
@@ -144,7 +129,7 @@ export function useServerForm(
     async saveServer() {
       const result = await validateForm();
       if (!result) return false;
-      const secret = form.getValues('shouldRemember') ? result.secret : null;
+      const secret = shouldRememberSecret(form.getValues()) ? result.secret : null;
       const { addServer, updateServer } = stores.servers.getState();
       try {
         await (editedServer ? updateServer(editedServer.id, result.server, secret) : addServer(result.server, secret));
