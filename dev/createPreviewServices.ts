@@ -9,6 +9,7 @@ import { createBrowserFileService } from './preview/createBrowserFileService';
 import { createGatewayStandIns } from './preview/createGatewayStandIns';
 import { createIndexedDbStores } from './preview/createIndexedDbStores';
 import { IframeHtmlView } from './preview/IframeHtmlView';
+import { OverlayCodeInput } from './preview/OverlayCodeInput';
 
 /** The browser's stand-ins for the device adapters. */
 export function createPreviewServices(
@@ -30,6 +31,7 @@ export function createPreviewServices(
       connectStream: (host, port, signal) => connectThroughProxy(devConfiguration.tcpProxyUrl, host, port, signal),
     }),
     HtmlView: IframeHtmlView,
+    CodeInput: OverlayCodeInput,
     copyText: (text) => navigator.clipboard.writeText(text),
     openWebPage: (url) => Promise.resolve(void window.open(url, '_blank', 'noopener')),
     authenticateUser: () =>

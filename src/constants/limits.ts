@@ -30,6 +30,18 @@ export const INTERRUPT_TIMEOUT_MS = 3000;
 export const MAX_INLINE_HISTORY_LENGTH = 256;
 export const HISTORY_CHUNK_LENGTH = 200_000;
 
+/** The pause in typing after which the server is asked for completions. */
+export const COMPLETION_DEBOUNCE_MS = 40;
+export const COMPLETION_TIMEOUT_MS = 10_000;
+export const MAX_COMPLETED_INPUT_LENGTH = 4000;
+export const MAX_SUGGESTIONS = 40;
+export const MAX_HISTORY_SUGGESTIONS = 2;
+export const MAX_FREQUENT_COMMANDS = 8;
+/** Words are suggested from this many of the most frequent commands. */
+export const MAX_INDEXED_HISTORY_COMMANDS = 100;
+export const MAX_PINNED_COMMANDS = 20;
+export const MAX_PINNED_COMMAND_LENGTH = 4000;
+
 export const MAX_SSH_PACKET_BYTES = 256 * KILOBYTE;
 /** Applies to unprocessed input, and to output that waits for a key exchange. Above any legitimate channel window. */
 export const MAX_SSH_BUFFERED_BYTES = 8 * MEGABYTE;

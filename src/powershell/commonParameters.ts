@@ -32,3 +32,8 @@ export function getCommonParameters(metadata: CommandMetadata): CommandParameter
     ...(metadata.supportsCommonParameters ? [ERROR_ACTION_PARAMETER] : []),
   ].filter(({ name }) => !metadata.parameters.some((parameter) => parameter.name === name));
 }
+
+/** Returns the declared parameters, then the common ones. */
+export function listAllParameters(metadata: CommandMetadata): CommandParameter[] {
+  return [...metadata.parameters, ...getCommonParameters(metadata)];
+}

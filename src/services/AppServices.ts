@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 
 import type { AppConfiguration } from './AppConfiguration';
 import type { CloudProvider } from './cloud/CloudProvider';
+import type { CodeInput } from './CodeInput';
 import type { FileService } from './FileService';
 import type { HtmlView } from './HtmlView';
 import type { GatewayPageRegistry, GatewayWebViewProps } from './remote/gateway/GatewayPageRegistry';
@@ -41,6 +42,8 @@ export interface AppServices {
   gateway: { pages: GatewayPageRegistry; WebView: ComponentType<GatewayWebViewProps> };
   /** Shows a reference page. */
   HtmlView: HtmlView;
+  /** Takes the place of NativeCodeInput. */
+  CodeInput?: CodeInput;
   copyText: (text: string) => Promise<void>;
   openWebPage: (url: string) => Promise<void>;
   /** Asks for biometrics or the passcode. */

@@ -17,6 +17,7 @@ import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createMultiRunStore, type MultiRunStore } from './multi-run/multiRunStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
+import { createPinsStore, type PinsStore } from './pinsStore';
 import { createReferenceStore } from './reference/createReferenceStore';
 import type { ReferenceStore } from './reference/ReferenceState';
 import { createPromptsStore, type PromptsStore } from './promptsStore';
@@ -35,6 +36,7 @@ export interface AppStores {
   appLock: AppLockStore;
   servers: ServersStore;
   history: HistoryStore;
+  pins: PinsStore;
   prompts: PromptsStore;
   sessions: SessionsStore;
   multiRun: MultiRunStore;
@@ -93,6 +95,7 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     appLock: createAppLockStore(services.authenticateUser, settings),
     servers,
     history,
+    pins: createPinsStore(storage),
     prompts,
     sessions,
     multiRun: createMultiRunStore(servers, sessions),

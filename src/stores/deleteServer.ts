@@ -4,6 +4,7 @@ import type { AppStores } from './createAppStores';
 export async function deleteServer(stores: AppStores, serverId: string): Promise<void> {
   await stores.sessions.getState().disconnect(serverId);
   await stores.history.getState().clearHistory(serverId);
+  await stores.pins.getState().deletePins(serverId);
   await stores.commands.getState().deleteServerCommands(serverId);
   await stores.servers.getState().removeServer(serverId);
 }

@@ -1,3 +1,4 @@
+import { AppTextInput } from '@/components/ui/AppTextInput';
 import type { AppServices, AuthenticationResult, NetworkStatus } from '@/services/AppServices';
 import type { OutgoingFile, ReadableFile } from '@/services/FileService';
 import { GatewayPageRegistry } from '@/services/remote/gateway/GatewayPageRegistry';
@@ -65,6 +66,8 @@ export function createTestServices() {
     ),
     gateway: { pages: new GatewayPageRegistry({ hasPrivateCookieStores: true }), WebView: () => null },
     HtmlView: RecordingHtmlView,
+    // The testing library reads an input's text from its `value`, not from its children.
+    CodeInput: AppTextInput,
     copyText: jest.fn((_text: string) => Promise.resolve()),
     openWebPage: jest.fn((_url: string) => Promise.resolve()),
     authenticateUser: jest.fn((): Promise<AuthenticationResult> => Promise.resolve('authenticated')),

@@ -8,6 +8,8 @@ import type { CommandBlock } from '@/stores/sessions/SessionOutput';
 import { selectOutput } from '@/stores/sessions/sessionsStore';
 import { formatTranscript } from '@/stores/sessions/transcript';
 
+import { usePinMenuItem } from './usePins';
+
 const MAX_TITLE_LENGTH = 80;
 /** Android passes shared text through a transaction buffer of 1 MB, so a longer transcript is shared as a file. */
 const MAX_SHARED_TEXT_LENGTH = 100_000;
@@ -26,6 +28,7 @@ export function BlockMenuSheet(props: BlockMenuSheetProps): ReactElement {
   const { files } = useServices();
   const { sessions, toast } = useStores();
   const copyText = useCopyText();
+  const pinItem = usePinMenuItem(serverId, block.command);
 
   function shareTranscript(blockId?: number): void {
     const text = formatTranscript(selectOutput(sessions.getState(), serverId), blockId);
@@ -43,6 +46,7 @@ export function BlockMenuSheet(props: BlockMenuSheetProps): ReactElement {
       onPress: () => sessions.getState().insertDraft(serverId, block.command),
     },
     { label: 'Copy command', icon: 'content-copy', onPress: () => copyText(block.command) },
+    pinItem,
   ];
   const items: MenuItem[] = [
     { label: 'Run again', icon: 'replay', isDisabled: !canRun, onPress: () => onRunAgain(block) },

@@ -1,12 +1,17 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInputKeyPressEvent } from 'react-native';
 
+import { NativeCodeInput } from '@/components/NativeCodeInput';
 import { AppText } from '@/components/ui/AppText';
-import { AppTextInput, type TextInputHandle } from '@/components/ui/AppTextInput';
+import type { TextInputHandle } from '@/components/ui/AppTextInput';
 import { IconButton } from '@/components/ui/IconButton';
 import { KeyRow, type KeyRowItem } from '@/components/ui/KeyRow';
 import { applyOpacity, colors, radii, sizes, spacing } from '@/constants/theme';
+import { useServices } from '@/contexts/AppContext';
+import { applySuggestion, type Suggestion } from '@/services/completion/Suggestion';
 
+import { SuggestionRow } from './input/SuggestionRow';
+import { useSuggestions } from './input/useSuggestions';
 import { useCommandRecall } from './useCommandRecall';
 import { useDraftEditor } from './useDraftEditor';
 
@@ -24,11 +29,18 @@ interface CommandInputBarProps {
   onSend: () => void;
   /** Shares the row of the symbol keys, while the keyboard leaves little room. */
   compactToolbar: ReactNode;
+  /** The suggestions share that row too, and a button switches between them and the keys. */
+  hasSingleRow: boolean;
+  onInsertPinned: (command: string) => void;
+  onOpenPinMenu: (command: string) => void;
 }
 
 export function CommandInputBar(props: CommandInputBarProps): ReactElement {
-  const { serverId, enteredComputer, canSend, onSend, compactToolbar } = props;
+  const { serverId, enteredComputer, canSend, onSend, compactToolbar, hasSingleRow } = props;
+  const { CodeInput = NativeCodeInput } = useServices();
   const editor = useDraftEditor(serverId);
+  const { suggestions, getFirstSuggestion } = useSuggestions(serverId, editor.draft, editor.cursorIndex);
+  const [prefersKeys, setPrefersKeys] = useState(false);
   const recallCommand = useCommandRecall(serverId);
   const inputRef = useRef<TextInputHandle>(null);
   const [isFocused, setIsFocused] = useState(false);
@@ -37,6 +49,17 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
   function insertText(text: string): void {
     editor.insertText(text);
     inputRef.current?.focus();
+  }
+
+  function acceptSuggestion(suggestion: Suggestion): void {
+    if (suggestion.kind === 'pinned') return props.onInsertPinned(suggestion.text);
+    editor.replaceDraft(applySuggestion(editor.draft, suggestion));
+    // A whole command is usually sent as it is, and then needs no keyboard.
+    if (suggestion.kind !== 'history') inputRef.current?.focus();
+  }
+
+  function acceptFirstSuggestion(): void {
+    void getFirstSuggestion().then((suggestion) => suggestion && acceptSuggestion(suggestion));
   }
 
   function sendDraft(): void {
@@ -48,6 +71,7 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
     const { nativeEvent } = event;
     if (!('shiftKey' in nativeEvent) || nativeEvent.shiftKey) return;
     if (nativeEvent.key === 'Enter') sendDraft();
+    else if (nativeEvent.key === 'Tab' && editor.draft !== '') acceptFirstSuggestion();
     else if (nativeEvent.key === 'ArrowUp' && isSingleLine) recallCommand(1);
     else if (nativeEvent.key === 'ArrowDown' && isSingleLine) recallCommand(-1);
     else return;
@@ -56,6 +80,7 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
 
   const createSymbolKey = (symbol: string): KeyRowItem => ({ label: symbol, onPress: () => insertText(symbol) });
   const keys: KeyRowItem[] = [
+    { label: 'Tab', icon: 'keyboard-tab', onPress: acceptFirstSuggestion },
     ...COMMON_SYMBOLS.map(createSymbolKey),
     { label: 'Previous command', icon: 'arrow-up', onPress: () => recallCommand(1) },
     { label: 'Next command', icon: 'arrow-down', onPress: () => recallCommand(-1) },
@@ -63,8 +88,18 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
     ...OTHER_SYMBOLS.map(createSymbolKey),
   ];
 
+  const suggestionRow = (
+    <SuggestionRow
+      suggestions={suggestions}
+      draft={editor.draft}
+      onSelect={acceptSuggestion}
+      onOpenPinMenu={props.onOpenPinMenu}
+    />
+  );
+
   return (
-    <View style={styles.bar}>
+    <View style={[styles.bar, hasSingleRow && styles.singleRowBar]}>
+      {!hasSingleRow && suggestionRow}
       <View style={styles.inputRow}>
         <View style={[styles.field, isFocused && styles.focusedField]}>
           <AppText variant="code" color="accent" numberOfLines={1} style={styles.prompt}>
@@ -75,7 +110,7 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
             <AppText aria-hidden variant="code" style={[styles.inputText, styles.sizer]}>
               {`${editor.draft.slice(0, MAX_MEASURED_LENGTH)}\u200b`}
             </AppText>
-            <AppTextInput
+            <CodeInput
               ref={inputRef}
               aria-label="Command"
               placeholder="Type a command"
@@ -104,14 +139,23 @@ export function CommandInputBar(props: CommandInputBarProps): ReactElement {
       </View>
       <View style={styles.keyRow}>
         {compactToolbar}
-        <KeyRow items={keys} />
+        {hasSingleRow && !prefersKeys ? suggestionRow : <KeyRow items={keys} />}
+        {hasSingleRow && (
+          <IconButton
+            variant="plain"
+            icon={prefersKeys ? 'format-text-variant' : 'code-braces'}
+            label={prefersKeys ? 'Show suggestions' : 'Show symbol keys'}
+            onPress={() => setPrefersKeys(!prefersKeys)}
+          />
+        )}
       </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  bar: { gap: spacing.xs, paddingTop: spacing.sm, paddingBottom: spacing.xs },
+  bar: { paddingVertical: 2 },
+  singleRowBar: { paddingTop: spacing.xs },
   inputRow: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm, paddingHorizontal: spacing.md },
   field: {
     flex: 1,
@@ -136,5 +180,5 @@ const styles = StyleSheet.create({
   },
   sizer: { opacity: 0 },
   input: { position: 'absolute', width: '100%', height: '100%', textAlignVertical: 'top' },
-  keyRow: { flexDirection: 'row', paddingHorizontal: 6 },
+  keyRow: { flexDirection: 'row', paddingTop: spacing.xs, paddingHorizontal: 6 },
 });

@@ -14,16 +14,21 @@ interface CommandTextProps {
   isScript: boolean;
 }
 
-/** The masked start of a command, as spans for a monospaced AppText. */
+/** Returns the masked start of `command`, which is all that the Console shows of it. */
+export function formatCommandPreview(command: string): string {
+  const start = command.slice(0, MAX_PREVIEW_LENGTH).split('\n', MAX_PREVIEW_LINES).join('\n');
+  return maskSecrets(start) + (start.length < command.length ? ' …' : '');
+}
+
+/** The preview of a command, as spans for a monospaced AppText. */
 export const CommandText = memo(function CommandText({ command, isScript }: CommandTextProps): ReactElement {
-  const preview = command.slice(0, MAX_PREVIEW_LENGTH).split('\n', MAX_PREVIEW_LINES).join('\n');
-  const ellipsis = preview.length < command.length ? ' …' : '';
+  const preview = formatCommandPreview(command);
   if (isScript) {
     return (
       <TextSpan>
-        <Icon name="code-braces-box" size={13} color="accent" /> {preview + ellipsis}
+        <Icon name="code-braces-box" size={13} color="accent" /> {preview}
       </TextSpan>
     );
   }
-  return <HighlightedCode source={maskSecrets(preview) + ellipsis} />;
+  return <HighlightedCode source={preview} />;
 });

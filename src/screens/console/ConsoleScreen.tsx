@@ -21,19 +21,22 @@ import { BlockMenuSheet } from './BlockMenuSheet';
 import { CommandInputBar } from './CommandInputBar';
 import { ConnectionBanner } from './ConnectionBanner';
 import { ConsoleHeader } from './ConsoleHeader';
-import { ConsoleToolbar } from './ConsoleToolbar';
 import { GatewayBar } from './gateway/GatewayBar';
 import { GatewayPagePanel } from './gateway/GatewayPagePanel';
 import { useGatewayPage } from './gateway/useGatewayPage';
 import { HistorySheet } from './history/HistorySheet';
 import { MaskedValuesSheet } from './history/MaskedValuesSheet';
+import { PinMenuSheet } from './input/PinMenuSheet';
 import { FindBar } from './output/FindBar';
 import { OutputPane } from './output/OutputPane';
 import { useOutputSearch } from './output/useOutputSearch';
 import { useCommandActions } from './useCommandActions';
+import { useConsoleToolbar } from './useConsoleToolbar';
 
 /** Below this window height the toolbar shares a row with the symbol keys, as it does above a keyboard. */
 const MIN_FULL_TOOLBAR_HEIGHT = 500;
+/** Below this height above the keyboard, a row of its own for the suggestions would leave under eight output lines. */
+const MIN_SUGGESTION_ROW_HEIGHT = 380;
 
 type ConsoleScreenProps = RootScreenProps<'Console'>;
 
@@ -61,12 +64,14 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
   const session = useStore(sessions, (state) => selectSession(state, server.id));
   const isOnline = useStore(network, (state) => state.isConnected);
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   const { height } = useWindowDimensions();
   const search = useOutputSearch();
   const actions = useCommandActions(server.id);
   const scriptRunner = useScriptRunner();
   const { pageId, presentation } = useGatewayPage(server.id);
   const blockMenu = useSheetTarget<CommandBlock>();
+  const pinMenu = useSheetTarget<string>();
   const [openSheet, setOpenSheet] = useState<'cmdlets' | 'history' | 'disconnect' | null>(null);
 
   const isCompact = isKeyboardVisible || height < MIN_FULL_TOOLBAR_HEIGHT;
@@ -85,20 +90,17 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
     if (failure?.kind !== 'signInRefused') void sessions.getState().connect(server.id);
   }, [server.id, sessions]);
 
-  const toolbar = (
-    <ConsoleToolbar
-      serverId={server.id}
-      state={session.state}
-      canRun={canRun}
-      hasStop={presentation !== 'console'}
-      hasDisconnect={!isKeyboardVisible}
-      isCompact={isCompact && !isPageShown}
-      onOpenCmdlets={() => setOpenSheet('cmdlets')}
-      onOpenHistory={() => setOpenSheet('history')}
-      onChooseScript={() => scriptRunner.chooseScript(server.id)}
-      onDisconnect={isRunning ? () => setOpenSheet('disconnect') : disconnect}
-    />
-  );
+  const { toolbar, menuSheet } = useConsoleToolbar({
+    serverId: server.id,
+    state: session.state,
+    canRun,
+    hasStop: presentation !== 'console',
+    isCompact: isCompact && !isPageShown,
+    onOpenCmdlets: () => setOpenSheet('cmdlets'),
+    onOpenHistory: () => setOpenSheet('history'),
+    onChooseScript: () => scriptRunner.chooseScript(server.id),
+    onDisconnect: isRunning ? () => setOpenSheet('disconnect') : disconnect,
+  });
 
   return (
     <Screen
@@ -122,6 +124,9 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
               enteredComputer={session.enteredComputer}
               canSend={canRun}
               compactToolbar={isCompact && toolbar}
+              hasSingleRow={height - keyboardHeight < MIN_SUGGESTION_ROW_HEIGHT}
+              onInsertPinned={actions.insertCommand}
+              onOpenPinMenu={pinMenu.open}
               onSend={() => {
                 search.close();
                 actions.sendDraft();
@@ -162,6 +167,15 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
         }
       />
       {scriptRunner.sheets}
+      {menuSheet}
+      {pinMenu.target && (
+        <PinMenuSheet
+          isVisible={pinMenu.isVisible}
+          serverId={server.id}
+          command={pinMenu.target}
+          onClose={pinMenu.close}
+        />
+      )}
       <ConfirmSheet
         isVisible={openSheet === 'disconnect'}
         title="Disconnect now?"

@@ -8,6 +8,8 @@ import type { MaskedCommandRequest } from './history/MaskedValuesSheet';
 interface CommandActions {
   runCommand: (command: string) => void;
   sendDraft: () => void;
+  /** Asks for the values of its masks first. */
+  insertCommand: (maskedCommand: string) => void;
   insertHistoryEntry: (entry: HistoryEntry) => void;
   /** Opens when a command to send or insert still holds a mask from the history. */
   maskedValuesSheet: SheetTarget<MaskedCommandRequest>;
@@ -33,8 +35,13 @@ export function useCommandActions(serverId: string): CommandActions {
     else request.onFilled(request.command);
   }
 
+  function insertCommand(command: string): void {
+    requestMaskedValues({ command, submitLabel: 'Insert', onFilled: (filled) => insertDraft(serverId, filled) });
+  }
+
   return {
     maskedValuesSheet,
+    insertCommand,
     runCommand: (command) => void runCommand(command),
 
     sendDraft() {
@@ -51,14 +58,10 @@ export function useCommandActions(serverId: string): CommandActions {
     },
 
     insertHistoryEntry(entry) {
-      const onFilled = (command: string): void => insertDraft(serverId, command);
       history
         .getState()
         .readCommand(entry)
-        .then(
-          (command) => requestMaskedValues({ command, submitLabel: 'Insert', onFilled }),
-          (error: unknown) => toast.getState().showError(error, 'Could not read that command.'),
-        );
+        .then(insertCommand, (error: unknown) => toast.getState().showError(error, 'Could not read that command.'));
     },
   };
 }

@@ -7,6 +7,7 @@ import { portSchema } from './serverSchema';
 export const settingsSchema = z.object({
   editorFontSize: z.int().min(MIN_EDITOR_FONT_SIZE).max(MAX_EDITOR_FONT_SIZE).default(13),
   isEditorWrapEnabled: z.boolean().default(false),
+  isConsoleWrapEnabled: z.boolean().default(false),
   defaultSshPort: portSchema.default(22),
   defaultGatewayPort: portSchema.default(443),
   isAppLockEnabled: z.boolean().default(false),

@@ -15,6 +15,7 @@ import type { HistoryEntry } from '@/services/storage/HistoryRepository';
 import type { Server } from '@/services/storage/serverSchema';
 import { formatCount } from '@/utils/formatCount';
 
+import { usePins } from '../usePins';
 import { HistoryRow } from './HistoryRow';
 
 interface HistorySheetProps {
@@ -31,6 +32,7 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
   const { isVisible, server, isCommandRunning, onClose, onSelect } = props;
   const { history, toast } = useStores();
   const entries = useStore(history, (state) => state.entriesByServerId[server.id]);
+  const { pinnedCommands, togglePin } = usePins(server.id);
   const [hasLoadFailed, setHasLoadFailed] = useState(false);
   const [searchText, setSearchText] = useState('');
   const [isConfirmingClear, setIsConfirmingClear] = useState(false);
@@ -49,6 +51,19 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
       .getState()
       .clearHistory(server.id)
       .catch((error: unknown) => toast.getState().showError(error, 'Could not clear the history. Try again.'));
+  }
+
+  function toggleEntryPin(entry: HistoryEntry): void {
+    history
+      .getState()
+      .readCommand(entry)
+      .then(togglePin, (error: unknown) => toast.getState().showError(error, 'Could not read that command.'));
+  }
+
+  function isEntryPinned({ command, chunkCount }: HistoryEntry): boolean {
+    return pinnedCommands.some((pinned) =>
+      chunkCount ? pinned.startsWith(command.trim()) : pinned === command.trim(),
+    );
   }
 
   function renderContent(): ReactElement {
@@ -77,6 +92,8 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
             <HistoryRow
               entry={item}
               isRunning={isCommandRunning && item === entries[0]}
+              isPinned={isEntryPinned(item)}
+              onTogglePin={() => toggleEntryPin(item)}
               onPress={() => closeWithAction(() => onSelect(item))}
             />
           )}

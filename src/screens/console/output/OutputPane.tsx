@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useCopyText } from '@/hooks/useCopyText';
+import { useUpdateSettings } from '@/screens/more/settings/useUpdateSettings';
 import type { CommandBlock, OutputLine } from '@/stores/sessions/SessionOutput';
 import type { Session } from '@/stores/sessions/sessionReducer';
 import { selectOutput } from '@/stores/sessions/sessionsStore';
@@ -43,7 +44,8 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
   const lastScroll = useRef({ offset: 0, scrollRange: 0 });
   const panPosition = usePanPosition();
   const copyText = useCopyText();
-  const [prefersWrapping, setPrefersWrapping] = useState(false);
+  const prefersWrapping = useStore(useStores().settings, (state) => state.settings.isConsoleWrapEnabled);
+  const updateSettings = useUpdateSettings();
   const { textWidth, getOverflowWidth } = useOutputWidths();
 
   // A match could lie beyond the right edge.
@@ -89,7 +91,10 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
   function renderRow(line: OutputLine, index: number): ReactElement | null {
     const block = line.blockId === null ? undefined : output.blocks.get(line.blockId);
     const overflowWidth = getOverflowWidth(block);
-    if (line.kind === 'input') return block ? <BlockHeader block={block} /> : null;
+    if (line.kind === 'input')
+      return block ? (
+        <BlockHeader block={block} findTerm={search.term} isCurrentMatch={index === search.lineIndex} />
+      ) : null;
     if (line.kind === 'footer') return block ? renderFooter(block, overflowWidth > 0) : null;
     return (
       <OutputRow
@@ -117,7 +122,7 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
         isResultRetained={session.retainedBlockIds?.includes(block.id) ?? false}
         isWide={isWide && !search.isOpen}
         isWrapped={isWrapped}
-        onToggleWrap={() => setPrefersWrapping(!prefersWrapping)}
+        onToggleWrap={() => updateSettings({ isConsoleWrapEnabled: !prefersWrapping })}
         onCopy={() => copyText(formatBlockOutput(output, block.id))}
         onOpenMenu={() => onOpenBlockMenu(block)}
       />

@@ -41,7 +41,7 @@ export function createFindPattern(findTerm: string): RegExp {
   return new RegExp(`(${findTerm.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&')})`, 'i');
 }
 
-function splitAtMatches(text: string, findTerm: string): StyledSpan[] {
+export function splitAtMatches(text: string, findTerm: string): StyledSpan[] {
   const parts = text.split(createFindPattern(findTerm));
   return parts.map((part, index) => ({ text: part, style: index % 2 === 1 ? MATCH_STYLE : undefined }));
 }

@@ -4,6 +4,7 @@ import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import type { OutputLine } from '@/stores/sessions/SessionOutput';
 
+import { formatCommandPreview } from '../CommandText';
 import { createFindPattern } from './ansiSpans';
 
 export interface OutputSearch {
@@ -39,7 +40,7 @@ export function useOutputSearch(): OutputSearch {
     if (term === '') return indexes;
     const pattern = createFindPattern(term);
     lines.forEach((line, index) => {
-      if (line.kind !== 'input' && pattern.test(line.text)) indexes.push(index);
+      if (pattern.test(line.kind === 'input' ? formatCommandPreview(line.text) : line.text)) indexes.push(index);
     });
     return indexes;
   }, [lines, term]);

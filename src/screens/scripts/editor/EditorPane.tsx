@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 
 import { colors } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
-import { getCommonParameters } from '@/powershell/commonParameters';
+import { listAllParameters } from '@/powershell/commonParameters';
 
 import CodeEditor, { type CodeEditorHandle } from './CodeEditor';
 import type { EditorHost, EditorRequest } from './editorBridge';
@@ -41,8 +41,7 @@ export const EditorPane = memo(function EditorPane({ ref, editor, onRequest }: E
       async listParameters(commandName) {
         const metadata = await reference.getState().readCommandMetadata(commandName);
         if (!metadata) return [];
-        const parameters = [...metadata.parameters, ...getCommonParameters(metadata)];
-        return parameters.map(({ name, typeName }) => ({ name, typeName }));
+        return listAllParameters(metadata).map(({ name, typeName }) => ({ name, typeName }));
       },
     }),
     [editor, onRequest, reference],

@@ -1,4 +1,6 @@
-import type { Completion, CompletionContext, CompletionResult, CompletionSource } from '@codemirror/autocomplete';
+import type { CompletionContext, CompletionResult, CompletionSource } from '@codemirror/autocomplete';
+
+import { listVariableNames } from '@/powershell/listVariableNames';
 
 import type { EditorHost } from '../editorBridge';
 import { findCommandName } from './findCommandName';
@@ -6,8 +8,6 @@ import { getTokenBefore } from './lineTokens';
 
 type CompletionHost = Pick<EditorHost, 'listCommandNames' | 'listParameters'>;
 
-const AUTOMATIC_VARIABLES = ['$true', '$false', '$null', '$PSItem', '$LASTEXITCODE', '$ErrorActionPreference'];
-const VARIABLE_PATTERN = /\$[\p{L}\d_]+(?::[\p{L}\d_]+)?/gu;
 /** Characters on each side of the cursor that are searched for variables, which bounds the cost of typing `$`. */
 const VARIABLE_SEARCH_DISTANCE = 50_000;
 
@@ -16,13 +16,12 @@ function completeVariable({ state, pos }: CompletionContext, from: number): Comp
     state.sliceDoc(Math.max(0, from - VARIABLE_SEARCH_DISTANCE), from),
     state.sliceDoc(pos, Math.min(state.doc.length, pos + VARIABLE_SEARCH_DISTANCE)),
   ];
-  const scriptNames = new Set(nearbyTexts.flatMap((text) => text.match(VARIABLE_PATTERN) ?? []));
-  const options = new Map<string, Completion>();
-  for (const label of [...scriptNames, ...AUTOMATIC_VARIABLES]) {
-    const key = label.toLowerCase();
-    if (!options.has(key)) options.set(key, { label, type: 'variable', boost: scriptNames.has(label) ? 1 : 0 });
-  }
-  return { from, options: [...options.values()], validFor: /^\$[\p{L}\d_:]*$/u };
+  const options = listVariableNames(nearbyTexts).map(({ name, isInSource }) => ({
+    label: name,
+    type: 'variable',
+    boost: isInSource ? 1 : 0,
+  }));
+  return { from, options, validFor: /^\$[\p{L}\d_:]*$/u };
 }
 
 export function createCompletionSource(host: CompletionHost): CompletionSource {

@@ -1,0 +1,10 @@
+import type { ComponentType, Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+export interface CodeInputProps extends Omit<TextInputProps, 'children'> {
+  ref?: Ref<TextInput>;
+  value: string;
+}
+
+/** A text input that colours its value as PowerShell. */
+export type CodeInput = ComponentType<CodeInputProps>;
