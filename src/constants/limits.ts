@@ -120,9 +120,9 @@ export const MAX_SECRET_CHUNK_BYTES = 2000;
 export const MAX_COLORED_LINE_LENGTH = 20_000;
 export const MAX_BRACKET_SEARCH_LINES = 300;
 export const MAX_EDITOR_MATCH_COUNT = 1000;
-/** The time from an edit to the write of its draft. */
-export const DRAFT_SAVE_DELAY_MS = 500;
-/** A long draft costs more to write, so each of its characters adds this much to the delay: about 2.5 s for 1 MB. */
-export const DRAFT_SAVE_DELAY_PER_CHARACTER_MS = 0.0025;
+/** Every keystroke rewrites the draft's journal. Past this length as JSON, the whole text is written once instead. */
+export const MAX_DRAFT_JOURNAL_LENGTH = 16_000;
+/** The editor's status bar follows typing after a pause of this length. */
+export const EDITOR_STATUS_DEBOUNCE_MS = 250;
 /** A longer script is not scanned for commands that change the server, and always asks before it runs. */
 export const MAX_REVIEWED_SCRIPT_LENGTH = 100_000;

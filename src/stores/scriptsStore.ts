@@ -10,8 +10,9 @@ import {
   type ScriptContent,
 } from '@/services/scripts/scriptFile';
 import { createUniqueScriptName } from '@/services/scripts/scriptName';
+import { UnreadableRecordError } from '@/services/storage/RecordStorage';
 import type { ScriptDraft, ScriptRepository } from '@/services/storage/ScriptRepository';
-import type { CloudLink, Script } from '@/services/storage/scriptSchema';
+import type { CloudLink, DraftJournal, Script, StoredText } from '@/services/storage/scriptSchema';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 /** The cloud file that some content came from. */
@@ -33,7 +34,7 @@ interface ScriptsState {
   readScript: (scriptId: string) => Promise<{ script: Script; body: string }>;
   /** `bytes` is the file of `script.contentVersion`. */
   readScriptFile: (scriptId: string) => Promise<{ script: Script; bytes: Uint8Array }>;
-  /** Replaces the body and discards the draft. With `cloudSource`, the script is in sync with that cloud file. */
+  /** Replaces the body and discards the draft. With `cloudSource`, the script matches that file and keeps its draft. */
   saveScript: (scriptId: string, content: ScriptContent, cloudSource?: CloudSource) => Promise<Script>;
   renameScript: (scriptId: string, name: string) => Promise<Script>;
   duplicateScript: (scriptId: string) => Promise<Script>;
@@ -41,7 +42,10 @@ interface ScriptsState {
   setPinned: (scriptId: string, isPinned: boolean) => Promise<Script>;
   setCloudLink: (scriptId: string, cloudLink: CloudLink | undefined) => Promise<Script>;
   readDraft: (scriptId: string) => Promise<ScriptDraft | null>;
-  saveDraft: (scriptId: string, text: string) => Promise<void>;
+  /** Writes the whole text, and returns it as the snapshot for `saveDraftJournal`. */
+  saveDraft: (scriptId: string, text: string) => Promise<StoredText>;
+  /** Ignores a journal whose `contentVersion` a save has replaced. */
+  saveDraftJournal: (scriptId: string, journal: DraftJournal) => Promise<void>;
   discardDraft: (scriptId: string) => Promise<void>;
 }
 
@@ -82,6 +86,16 @@ export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
         await repository.writeScript(script);
         return publishScript(script);
       });
+    }
+
+    /** Stores the draft as a snapshot, so that it stays readable after the body is replaced. */
+    async function detachDraftFromBody(script: Script): Promise<void> {
+      try {
+        const draft = await repository.readDraft(script);
+        if (draft) await repository.writeDraftSnapshot(script, draft);
+      } catch (error) {
+        if (!(error instanceof UnreadableRecordError)) throw error;
+      }
     }
 
     return {
@@ -130,9 +144,10 @@ export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
             ? { ...cloudSource, syncedContentVersion: previous.contentVersion + 1 }
             : previous.cloudLink;
           const fields = { ...previous, ...getContentFields(content), cloudLink };
+          if (cloudSource) await detachDraftFromBody(previous);
           const script = publishScript(await repository.writeScriptWithBody(fields, content.body, previous));
           // The script is saved. A draft that survives is only offered back, never applied by itself.
-          await repository.deleteDraft(scriptId).catch(() => undefined);
+          if (!cloudSource) await repository.deleteDraft(scriptId).catch(() => undefined);
           return script;
         }),
 
@@ -152,9 +167,14 @@ export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
       setPinned: (scriptId, isPinned) => updateScript(scriptId, () => ({ isPinned })),
       setCloudLink: (scriptId, cloudLink) => updateScript(scriptId, () => ({ cloudLink })),
 
-      readDraft: (scriptId) => enqueue(() => repository.readDraft(scriptId)),
+      readDraft: (scriptId) => enqueue(() => repository.readDraft(getScript(scriptId))),
       saveDraft: (scriptId, text) =>
-        enqueue(() => repository.writeDraft(scriptId, { text, savedAt: new Date().toISOString() })),
+        enqueue(() => repository.writeDraftSnapshot(getScript(scriptId), { text, savedAt: new Date().toISOString() })),
+      saveDraftJournal: (scriptId, journal) =>
+        enqueue(async () => {
+          if (journal.contentVersion !== getScript(scriptId).contentVersion) return;
+          await repository.writeDraftJournal(scriptId, journal, new Date().toISOString());
+        }),
       discardDraft: (scriptId) => enqueue(() => repository.deleteDraft(scriptId)),
     };
   });

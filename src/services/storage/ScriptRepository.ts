@@ -2,8 +2,9 @@ import { z } from 'zod';
 
 import { MAX_STORED_VALUE_BYTES } from '@/constants/limits';
 
+import { normalizeLineEndings } from '../scripts/lineEndings';
 import { type RecordStorage, UnreadableRecordError } from './RecordStorage';
-import { type Script, scriptSchema, type StoredText, storedTextSchema } from './scriptSchema';
+import { type DraftJournal, draftSchema, type Script, scriptSchema, type StoredText, type TextChange } from './scriptSchema';
 
 const SCRIPT_KEY_PREFIX = 'script:';
 /** The keys of bodies and drafts continue with the script's id. */
@@ -11,8 +12,6 @@ const TEXT_KEY_PREFIX = 'script-text:';
 
 /** JSON escapes a UTF-16 code unit to at most 6 bytes, and adds two quotes. */
 const CHUNK_LENGTH = Math.floor((MAX_STORED_VALUE_BYTES - 2) / 6);
-
-const draftSchema = storedTextSchema.extend({ savedAt: z.iso.datetime() });
 
 export interface ScriptDraft {
   text: string;
@@ -56,22 +55,34 @@ export class ScriptRepository {
     await this.removeUnreferencedRecords(await this.records.listKeys(TEXT_KEY_PREFIX + scriptId));
   }
 
-  async readDraft(scriptId: string): Promise<ScriptDraft | null> {
-    const draftKey = getDraftKey(scriptId);
+  async readDraft(script: Script): Promise<ScriptDraft | null> {
+    const draftKey = getDraftKey(script.id);
     const draft = await this.records.readRecord(draftKey, draftSchema);
-    return draft && { text: await this.readChunks(draftKey, draft), savedAt: draft.savedAt };
+    // A save that was interrupted before it removed the draft leaves changes to a body that no longer exists.
+    if (!draft || (!draft.snapshot && draft.contentVersion !== script.contentVersion)) return null;
+    const baseText = draft.snapshot
+      ? await this.readChunks(draftKey, draft.snapshot)
+      : normalizeLineEndings(await this.readBody(script));
+    return { text: applyTextChanges(baseText, draft.changes), savedAt: draft.savedAt };
   }
 
-  async writeDraft(scriptId: string, { text, savedAt }: ScriptDraft): Promise<void> {
-    const draftKey = getDraftKey(scriptId);
+  /** Writes one small record, whatever the size of the script. */
+  writeDraftJournal(scriptId: string, journal: DraftJournal, savedAt: string): Promise<void> {
+    return this.records.writeRecord(getDraftKey(scriptId), { ...journal, savedAt });
+  }
+
+  /** Returns the snapshot, for later journals to refer to. */
+  async writeDraftSnapshot({ id, contentVersion }: Script, { text, savedAt }: ScriptDraft): Promise<StoredText> {
+    const draftKey = getDraftKey(id);
     const previous = await this.records.readRecord(draftKey, draftSchema).catch((error: unknown) => {
       // RecordStorage preserves a damaged record before it is overwritten.
       if (error instanceof UnreadableRecordError) return null;
       throw error;
     });
-    const storedText = await this.writeChunks(draftKey, text, previous ?? undefined);
-    await this.records.writeRecord(draftKey, { ...storedText, savedAt });
-    if (previous) await this.removeUnreferencedRecords(listChunkKeys(draftKey, previous));
+    const snapshot = await this.writeChunks(draftKey, text, previous?.snapshot ?? undefined);
+    await this.writeDraftJournal(id, { contentVersion, snapshot, changes: [] }, savedAt);
+    if (previous?.snapshot) await this.removeUnreferencedRecords(listChunkKeys(draftKey, previous.snapshot));
+    return snapshot;
   }
 
   async deleteDraft(scriptId: string): Promise<void> {
@@ -115,6 +126,16 @@ export class ScriptRepository {
   private removeUnreferencedRecords(keys: string[]): Promise<void> {
     return this.records.removeRecords(keys).catch(() => undefined);
   }
+}
+
+function applyTextChanges(text: string, changes: TextChange[]): string {
+  let result = '';
+  let offset = 0;
+  for (const { from, to, insertedText } of changes) {
+    result += text.slice(offset, from) + insertedText;
+    offset = to;
+  }
+  return result + text.slice(offset);
 }
 
 function listChunkKeys(textKey: string, { contentVersion, chunkCount }: StoredText): string[] {

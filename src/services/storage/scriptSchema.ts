@@ -45,6 +45,19 @@ export const scriptSchema = storedTextSchema.extend({
   cloudLink: cloudLinkSchema.optional(),
 });
 
+/** In a list, changes are in document order, and their offsets refer to the LF text before all of them. */
+const textChangeSchema = z.object({ from: z.int().min(0), to: z.int().min(0), insertedText: z.string() });
+
+/** A draft is a journal of changes to a base text: its `snapshot`, or without one the body of `contentVersion`. */
+export const draftSchema = z.object({
+  contentVersion: z.int().min(1),
+  snapshot: storedTextSchema.nullable(),
+  changes: z.array(textChangeSchema),
+  savedAt: z.iso.datetime(),
+});
+
+export type TextChange = z.infer<typeof textChangeSchema>;
+export type DraftJournal = Omit<z.infer<typeof draftSchema>, 'savedAt'>;
 export type Script = z.infer<typeof scriptSchema>;
 export type ScriptEncoding = z.infer<typeof scriptEncodingSchema>;
 export type EncodingName = z.infer<typeof encodingNameSchema>;

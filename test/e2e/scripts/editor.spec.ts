@@ -84,8 +84,7 @@ test('the wrap toggle wraps long lines', async ({ scripts }) => {
 test('typed text is offered back after the app is ended', async ({ app, page, scripts }) => {
   await scripts.createBlankScript();
   await page.keyboard.type('Get-Uptime');
-  await expect.poll(async () => Object.values(await app.readStorage('records'))).toContain('"Get-Uptime"');
-  await expect.poll(async () => Object.values(await app.readStorage('records')).join()).toContain('savedAt');
+  await expect.poll(async () => Object.values(await app.readStorage('records')).join()).toContain('"Get-Uptime"');
 
   await scripts.open({ isSeeded: false });
   await scripts.getCard('Untitled.ps1').click();

@@ -1,5 +1,4 @@
 import { type ReactElement, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -21,18 +20,10 @@ export function ScriptEditorScreen({ navigation, route }: RootScreenProps<'Scrip
   const [editor] = useState(() => createEditorStore(scripts, scriptId));
   const phase = useStore(editor, (state) => state.phase);
   const script = useStore(scripts, (state) => state.scripts.find(({ id }) => id === scriptId));
-  const { loadScript, flushDraft, syncWithStoredScript, answerDraftOffer } = editor.getState();
+  const { loadScript, syncWithStoredScript, answerDraftOffer } = editor.getState();
   const isDeleted = phase.name === 'editing' && !script;
 
-  useEffect(() => {
-    void loadScript();
-    // The system may end an app in the background without another event.
-    const subscription = AppState.addEventListener('change', flushDraft);
-    return () => {
-      subscription.remove();
-      flushDraft();
-    };
-  }, [loadScript, flushDraft]);
+  useEffect(() => void loadScript(), [loadScript]);
 
   useEffect(() => void syncWithStoredScript(), [script?.contentVersion, syncWithStoredScript]);
 

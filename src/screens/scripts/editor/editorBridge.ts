@@ -1,4 +1,4 @@
-import type { EncodingName } from '@/services/storage/scriptSchema';
+import type { EncodingName, TextChange } from '@/services/storage/scriptSchema';
 
 // Everything here crosses the web view's bridge as JSON. Texts have LF line endings, and offsets refer to those texts.
 
@@ -12,13 +12,6 @@ export interface EditorDocument extends FileFormat {
   /** The size of the text as a file. */
   byteCount: number;
   cursorOffset: number;
-}
-
-/** The changes of one update are in document order, and their offsets refer to the text before all of them. */
-export interface TextChange {
-  from: number;
-  to: number;
-  insertedText: string;
 }
 
 export interface EditorStatus {

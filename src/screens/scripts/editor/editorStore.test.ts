@@ -1,4 +1,6 @@
-import { DRAFT_SAVE_DELAY_MS } from '@/constants/limits';
+import fc from 'fast-check';
+
+import { MAX_DRAFT_JOURNAL_LENGTH } from '@/constants/limits';
 import { DEFAULT_SCRIPT_ENCODING } from '@/services/scripts/scriptFile';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { ScriptRepository } from '@/services/storage/ScriptRepository';
@@ -7,6 +9,8 @@ import { createEditorStatus } from '@test/support/createEditorStatus';
 import { MemoryKeyValueStore } from '@test/support/MemoryKeyValueStore';
 
 import { createEditorStore } from './editorStore';
+
+const CLOUD_SOURCE = { accountId: 'account', remotePath: '/a.ps1', remoteRevision: 'r1' };
 
 async function openEditor(body: string) {
   const keyValueStore = new MemoryKeyValueStore();
@@ -25,6 +29,8 @@ async function openEditor(body: string) {
     replaceText: (from: number, to: number, insertedText: string) =>
       editor.getState().applyUpdate([{ from, to, insertedText }], createEditorStatus()),
     readBody: async () => (await scripts.getState().readScript(id)).body,
+    replaceFromCloud: (newBody: string) =>
+      scripts.getState().saveScript(id, { body: newBody, encoding: DEFAULT_SCRIPT_ENCODING }, CLOUD_SOURCE),
     saveElsewhere: (newBody: string) =>
       scripts.getState().saveScript(id, { body: newBody, encoding: DEFAULT_SCRIPT_ENCODING }),
   };
@@ -32,6 +38,9 @@ async function openEditor(body: string) {
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
+
+/** Lets pending promises settle without advancing the clock. */
+const flushWrites = () => jest.advanceTimersByTimeAsync(0);
 
 it('saves an edit with the line endings of the file', async () => {
   const { editor, replaceText, readBody } = await openEditor('a\r\nc\r\n');
@@ -72,15 +81,78 @@ it('offers the draft after the app ends without saving', async () => {
   const { replaceText, reopenEditor } = await openEditor('a');
   replaceText(1, 1, 'b');
 
-  await jest.advanceTimersByTimeAsync(DRAFT_SAVE_DELAY_MS);
+  await flushWrites();
 
   expect((await reopenEditor()).getState().phase).toMatchObject({ name: 'draftOffered', draft: { text: 'ab' } });
+});
+
+it('writes one small record for a keystroke in a large script', async () => {
+  const { replaceText, keyValueStore } = await openEditor('x'.repeat(500_000));
+  const getStoredLength = () => [...keyValueStore.values.values()].join('').length;
+  const initialLength = getStoredLength();
+
+  replaceText(1, 1, 'b');
+  await flushWrites();
+
+  expect(getStoredLength() - initialLength).toBeLessThan(200);
+});
+
+it('offers the latest text after any sequence of edits, pastes and saves', async () => {
+  const stepArbitrary = fc.record({
+    offset: fc.nat(5),
+    removedLength: fc.nat(2),
+    insertedText: fc.constantFrom('', 'a', 'b\n', 'x'.repeat(MAX_DRAFT_JOURNAL_LENGTH)),
+    nextAction: fc.constantFrom('type', 'wait', 'save', 'replaceFromCloud'),
+  });
+
+  await fc.assert(
+    fc.asyncProperty(fc.array(stepArbitrary), async (steps) => {
+      const { editor, replaceText, replaceFromCloud, reopenEditor } = await openEditor('one\r\ntwo\r\n');
+      const { getDocument, saveScript, syncWithStoredScript } = editor.getState();
+      for (const { offset, removedLength, insertedText, nextAction } of steps) {
+        const { length } = getDocument().text;
+        replaceText(Math.min(offset, length), Math.min(offset + removedLength, length), insertedText);
+        if (nextAction === 'wait') await flushWrites();
+        if (nextAction === 'save') void saveScript();
+        if (nextAction === 'replaceFromCloud') void replaceFromCloud('remote').then(syncWithStoredScript);
+      }
+      await flushWrites();
+
+      const reopened = (await reopenEditor()).getState();
+      reopened.answerDraftOffer('restore');
+      expect(reopened.getDocument().text === getDocument().text).toBe(true);
+    }),
+    { seed: 1, numRuns: 300 },
+  );
+});
+
+it('offers the draft after the cloud version replaced the body', async () => {
+  const { replaceText, replaceFromCloud, reopenEditor } = await openEditor('a');
+  replaceText(1, 1, 'b');
+  await flushWrites();
+
+  await replaceFromCloud('remote');
+
+  expect((await reopenEditor()).getState().phase).toMatchObject({ draft: { text: 'ab' } });
+});
+
+it('writes the draft again once storage has room', async () => {
+  const { replaceText, reopenEditor, keyValueStore } = await openEditor('a');
+  keyValueStore.capacityBytes = 0;
+  replaceText(1, 1, 'b');
+  await flushWrites();
+  keyValueStore.capacityBytes = Infinity;
+
+  replaceText(2, 2, 'c');
+  await flushWrites();
+
+  expect((await reopenEditor()).getState().phase).toMatchObject({ draft: { text: 'abc' } });
 });
 
 it('offers no draft after the changes were discarded', async () => {
   const { editor, replaceText, reopenEditor } = await openEditor('a');
   replaceText(1, 1, 'b');
-  await jest.advanceTimersByTimeAsync(DRAFT_SAVE_DELAY_MS);
+  await flushWrites();
 
   editor.getState().discardChanges();
 
@@ -94,7 +166,7 @@ it('keeps text that was typed during a save as a draft', async () => {
   const save = editor.getState().saveScript();
   replaceText(2, 2, 'c');
   await save;
-  await jest.advanceTimersByTimeAsync(DRAFT_SAVE_DELAY_MS);
+  await flushWrites();
 
   expect((await reopenEditor()).getState().phase).toMatchObject({ draft: { text: 'abc' } });
 });
@@ -104,7 +176,7 @@ it('reports a draft that could not be written', async () => {
   keyValueStore.capacityBytes = 0;
   replaceText(1, 1, 'b');
 
-  await jest.advanceTimersByTimeAsync(DRAFT_SAVE_DELAY_MS);
+  await flushWrites();
 
   expect(editor.getState().hasDraftFailed).toBe(true);
 });

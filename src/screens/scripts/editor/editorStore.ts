@@ -1,16 +1,17 @@
-import { Text } from '@codemirror/state';
+import { type ChangeSet, Text } from '@codemirror/state';
 import { createStore, type StoreApi } from 'zustand';
 
-import { DRAFT_SAVE_DELAY_MS, DRAFT_SAVE_DELAY_PER_CHARACTER_MS } from '@/constants/limits';
 import { hasSignatureBlock } from '@/services/scripts/hasSignatureBlock';
 import { getFirstLineEnding, normalizeLineEndings, restoreLineEndings } from '@/services/scripts/lineEndings';
 import type { ScriptDraft } from '@/services/storage/ScriptRepository';
-import type { Script, ScriptEncoding } from '@/services/storage/scriptSchema';
+import type { Script, ScriptEncoding, TextChange } from '@/services/storage/scriptSchema';
 import type { ScriptsStore } from '@/stores/scriptsStore';
 import { getUserMessage } from '@/utils/UserFacingError';
 
-import type { EditorDocument, EditorStatus, TextChange } from './editorBridge';
+import { DraftWriter } from './DraftWriter';
+import type { EditorDocument, EditorStatus } from './editorBridge';
 import { measureEditorText } from './measureEditorText';
+import { createChangeSet } from './textChanges';
 
 /** The stored script, with its body also as the editor's LF text. */
 interface SavedVersion {
@@ -45,8 +46,6 @@ interface EditorState {
   /** Rejects when the text cannot be saved, and then changes nothing. */
   saveScript: (encoding?: ScriptEncoding) => Promise<void>;
   discardChanges: () => void;
-  /** Writes a pending draft now. */
-  flushDraft: () => void;
   /** Follows a save from elsewhere, such as cloud sync. Unsaved changes stay in the editor. */
   syncWithStoredScript: () => Promise<void>;
 }
@@ -55,11 +54,11 @@ export type EditorStore = StoreApi<EditorState>;
 
 /** Holds the text of one open script. The editor page only mirrors it, so the text survives the end of the web view. */
 export function createEditorStore(scripts: ScriptsStore, scriptId: string): EditorStore {
-  const { readScript, readDraft, saveDraft, discardDraft, saveScript } = scripts.getState();
+  const { readScript, readDraft, saveScript } = scripts.getState();
   let saved: SavedVersion | null = null;
   // A rope, so that a keystroke neither copies nor compares the whole script.
   let text = Text.empty;
-  let draftTimer: ReturnType<typeof setTimeout> | null = null;
+  let draftWriter: DraftWriter | null = null;
   let pendingSave: Promise<unknown> = Promise.resolve();
 
   return createStore<EditorState>((set, get) => {
@@ -74,11 +73,16 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
       return saved;
     }
 
-    function setText(newText: Text): void {
+    function setText(newText: Text, changes?: ChangeSet): void {
+      const { script, text: savedText } = getSavedVersion();
       text = newText;
-      set({ isModified: !text.eq(getSavedVersion().text) });
-      const delayMs = DRAFT_SAVE_DELAY_MS + Math.floor(text.length * DRAFT_SAVE_DELAY_PER_CHARACTER_MS);
-      draftTimer ??= setTimeout(get().flushDraft, delayMs);
+      const isModified = !text.eq(savedText);
+      if (isModified !== get().isModified) set({ isModified });
+      draftWriter?.updateDraft({ script, text, isModified }, changes);
+    }
+
+    function setDraftFailed(hasDraftFailed: boolean): void {
+      if (hasDraftFailed !== get().hasDraftFailed) set({ hasDraftFailed });
     }
 
     function reloadDocument(): void {
@@ -97,6 +101,7 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
         try {
           const { script, body } = await readScript(scriptId);
           text = setSavedVersion(script, body).text;
+          draftWriter = new DraftWriter(scripts, text, setDraftFailed);
           // Storage reports a damaged draft itself, and it must not lock the user out of the script.
           const draft = await readDraft(scriptId).catch(() => null);
           set({
@@ -111,7 +116,6 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
         const { phase } = get();
         if (phase.name !== 'draftOffered') return;
         setText(answer === 'restore' ? createText(phase.draft.text) : text);
-        get().flushDraft();
         set({ phase: { name: 'editing' } });
       },
 
@@ -124,7 +128,8 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
       },
 
       applyUpdate(changes, status) {
-        if (changes.length > 0) setText(applyTextChanges(text, changes));
+        const changeSet = createChangeSet(changes, text.length);
+        if (!changeSet.empty) setText(changeSet.apply(text), changeSet);
         set({ status });
       },
 
@@ -154,17 +159,6 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
 
       discardChanges() {
         setText(getSavedVersion().text);
-        get().flushDraft();
-      },
-
-      flushDraft() {
-        if (draftTimer === null) return;
-        clearTimeout(draftTimer);
-        draftTimer = null;
-        (get().isModified ? saveDraft(scriptId, text.toString()) : discardDraft(scriptId)).then(
-          () => set({ hasDraftFailed: false }),
-          () => set({ hasDraftFailed: true }),
-        );
       },
 
       async syncWithStoredScript() {
@@ -173,7 +167,9 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
         if (!saved || !storedScript || storedScript.contentVersion === saved.script.contentVersion) return;
         const { script, body } = await readScript(scriptId);
         const storedText = setSavedVersion(script, body).text;
-        setText(get().isModified ? text : storedText);
+        // A draft that is still on offer must not be replaced by the stored text.
+        if (get().phase.name === 'editing') setText(get().isModified ? text : storedText);
+        else text = storedText;
         reloadDocument();
       },
     };
@@ -182,12 +178,4 @@ export function createEditorStore(scripts: ScriptsStore, scriptId: string): Edit
 
 function createText(content: string): Text {
   return Text.of(content.split('\n'));
-}
-
-/** Applies the last change first, which keeps the offsets of the earlier ones valid. */
-function applyTextChanges(text: Text, changes: TextChange[]): Text {
-  return changes.reduceRight(
-    (result, { from, to, insertedText }) => result.replace(from, to, createText(insertedText)),
-    text,
-  );
 }

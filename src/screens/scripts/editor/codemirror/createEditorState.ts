@@ -9,10 +9,10 @@ import {
   keymap,
   lineNumbers,
   placeholder,
-  type ViewUpdate,
 } from '@codemirror/view';
 
-import type { EditorDocument, EditorHost, EditorStatus, TextChange } from '../editorBridge';
+import type { EditorDocument, EditorHost, EditorStatus } from '../editorBridge';
+import { listTextChanges } from '../textChanges';
 import { createCompletionSource } from './completion';
 import { createShortcuts } from './editorActions';
 import { editorTheme } from './editorTheme';
@@ -63,7 +63,7 @@ export function createEditorState(document: EditorDocument, host: EditorHost, ap
       keymap.of([...createShortcuts((request) => void host.sendRequest(request)), ...defaultKeymap, ...historyKeymap]),
       EditorView.updateListener.of((update) => {
         if (update.docChanged || update.selectionSet) {
-          void host.reportUpdate(listTextChanges(update), getEditorStatus(update.state));
+          void host.reportUpdate(listTextChanges(update.changes), getEditorStatus(update.state));
         }
       }),
     ],
@@ -84,12 +84,4 @@ export function getEditorStatus(state: EditorState): EditorStatus {
     commandName: findCommandName(state, head),
     search: getSearchStatus(state),
   };
-}
-
-function listTextChanges({ changes }: ViewUpdate): TextChange[] {
-  const textChanges: TextChange[] = [];
-  changes.iterChanges((from, to, _newFrom, _newTo, inserted) => {
-    textChanges.push({ from, to, insertedText: inserted.toString() });
-  });
-  return textChanges;
 }

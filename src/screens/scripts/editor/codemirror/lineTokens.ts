@@ -2,7 +2,15 @@ import { type EditorState, type Line, StateField } from '@codemirror/state';
 
 import { MAX_COLORED_LINE_LENGTH } from '@/constants/limits';
 import type { Token } from '@/powershell/Token';
-import { INITIAL_TOKENIZER_STATE, tokenizeLine, type TokenizerState } from '@/powershell/tokenizeSource';
+import { areStatesEqual, INITIAL_TOKENIZER_STATE, tokenizeLine, type TokenizerState } from '@/powershell/tokenizeSource';
+
+type TokenizedLine = ReturnType<typeof tokenizeLine>;
+
+/** Holds the visible lines and those that a bracket search reads. */
+const MAX_CACHED_LINE_COUNT = 1000;
+
+/** Keyed by the text of a line. A keystroke reads every visible line again, and changes only one of them. */
+const lineCache = new Map<string, { startState: TokenizerState; result: TokenizedLine }>();
 
 /**
  * The tokenizer's state at the start of each line, from the first line to the furthest one that has been read. An edit
@@ -27,7 +35,7 @@ export function getLineTokens(state: EditorState, line: Line): Token[] {
       lineStates.push(tokenizeBoundedLine(text, lineStates.at(-1)).state);
     }
   }
-  const result = tokenizeBoundedLine(line.text, lineStates[line.number - 1]);
+  const result = tokenizeCachedLine(line.text, lineStates[line.number - 1]);
   lineStates[line.number] = result.state;
   return result.tokens;
 }
@@ -40,6 +48,15 @@ export function getTokenBefore(state: EditorState, offset: number): Token | null
   return token ? { kind: token.kind, start: line.from + token.start, end: line.from + token.end } : null;
 }
 
-function tokenizeBoundedLine(text: string, state = INITIAL_TOKENIZER_STATE): ReturnType<typeof tokenizeLine> {
+function tokenizeCachedLine(text: string, startState = INITIAL_TOKENIZER_STATE): TokenizedLine {
+  const cached = lineCache.get(text);
+  if (cached && areStatesEqual(cached.startState, startState)) return cached.result;
+  if (lineCache.size >= MAX_CACHED_LINE_COUNT) lineCache.clear();
+  const result = tokenizeBoundedLine(text, startState);
+  lineCache.set(text, { startState, result });
+  return result;
+}
+
+function tokenizeBoundedLine(text: string, state = INITIAL_TOKENIZER_STATE): TokenizedLine {
   return text.length > MAX_COLORED_LINE_LENGTH ? { tokens: [], state } : tokenizeLine(text, state);
 }
