@@ -64,7 +64,7 @@ function ConvertTo-Column([string] $Name, $Values, [int] $MaxLength) {
             $cells.Add("$text")
         }
     }
-    @{ name = $Name; cells = $cells }
+    @{ name = "$Name"; cells = $cells }
 }
 `;
 
@@ -90,19 +90,19 @@ function Get-ViewEntry($Object) {
 }
 
 # A view prints text such as WS(M) or LengthString. The property behind it keeps its type, so it is preferred.
-function Get-DefaultColumn($Object, $PropertyNames) {
+function Get-DefaultColumn($Object, $OwnNames, $AllNames) {
     $viewEntries = @(Get-ViewEntry $Object)
     foreach ($viewEntry in $viewEntries) {
         $name = $viewEntry.Label -replace '\s*\(.*\)$'
         $source = $viewEntry.Entry.Value
         $isProperty = $viewEntry.Entry.ValueType -eq 'Property'
-        if ($PropertyNames -contains $name -and (-not $isProperty -or $source.StartsWith($name))) { @{ Name = $name } }
+        if ($AllNames -contains $name -and (-not $isProperty -or $source.StartsWith($name))) { @{ Name = $name } }
         elseif ($isProperty) { @{ Name = $source } }
         elseif ($viewEntry.Label) { @{ Name = $viewEntry.Label; Expression = [scriptblock]::Create($source) } }
     }
     if ($viewEntries.Count -gt 0) { return }
     $names = $Object.PSStandardMembers.DefaultDisplayPropertySet.ReferencedPropertyNames
-    if (-not $names) { $names = $PropertyNames }
+    if (-not $names) { $names = $OwnNames }
     foreach ($name in $names) { @{ Name = $name } }
 }
 `;
@@ -114,22 +114,20 @@ ${READ_OBJECTS}
 ${CONVERT_TO_COLUMN}
 ${GET_DEFAULT_COLUMNS}
 # Objects of one type share their properties, but each custom object has its own.
-$samples = [ordered] @{}
-$propertyNames = [System.Collections.Generic.List[string]]::new()
-$knownNames = [System.Collections.Generic.HashSet[string]]::new([StringComparer]::OrdinalIgnoreCase)
+$types = [ordered] @{}
 foreach ($object in $objects) {
     $typeName = "$($object.PSTypeNames[0])"
-    if (-not $samples.Contains($typeName)) { $samples[$typeName] = $object }
+    $type = $types[$typeName]
+    if ($null -eq $type) { $type = $types[$typeName] = @{ Sample = $object; Names = [ordered] @{} } }
     elseif ($object -isnot [System.Management.Automation.PSCustomObject]) { continue }
-    foreach ($property in $object.PSObject.Properties) {
-        if ($knownNames.Add($property.Name)) { $propertyNames.Add($property.Name) }
-    }
+    foreach ($property in $object.PSObject.Properties) { $type.Names[$property.Name] = $true }
 }
+$propertyNames = @(foreach ($type in $types.PSBase.Values) { $type.Names.PSBase.Keys })
 
 $definitions = if ($ColumnNames) { foreach ($name in $ColumnNames) { @{ Name = $name } } }
-else { foreach ($typeName in $samples.PSBase.Keys) { Get-DefaultColumn $samples[$typeName] $propertyNames } }
+else { foreach ($type in $types.PSBase.Values) { Get-DefaultColumn $type.Sample $type.Names.PSBase.Keys $propertyNames } }
 
-$knownNames.Clear()
+$knownNames = [System.Collections.Generic.HashSet[string]]::new([StringComparer]::OrdinalIgnoreCase)
 $columns = @(foreach ($definition in $definitions) {
     $name = $definition.Name
     if ($knownNames.Count -ge ${MAX_TABLE_COLUMNS} -or -not $knownNames.Add($name)) { continue }
@@ -147,10 +145,10 @@ $columns = @(foreach ($definition in $definitions) {
 })
 
 ConvertTo-Json -Compress -Depth 5 @{
-    typeName = "$(@($samples.PSBase.Keys)[0])"
+    typeName = "$(@($types.PSBase.Keys)[0])"
     rowCount = $objects.Count
     totalRowCount = $totalRowCount
-    propertyNames = $propertyNames
+    propertyNames = [string[]] $propertyNames
     columns = $columns
 }
 `;
