@@ -8,7 +8,7 @@ test('table of files', async ({ app, page }) => {
   const consoleScreen = new ConsoleDriver(app);
   await app.open();
   await consoleScreen.connect('This computer');
-  await consoleScreen.run('Get-ChildItem $PSHOME -Filter *.xml | Select-Object -First 12');
+  await consoleScreen.run('Get-ChildItem $PSHOME -Filter Microsoft.PowerShell.*');
   await captureScreen(page, 'table-chip');
 
   await app.pressButton(/^Table of/);

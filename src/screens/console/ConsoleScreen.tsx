@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useStore } from 'zustand';
@@ -11,6 +11,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { colors } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
+import { useConnectOnMount } from '@/hooks/useConnectOnMount';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { Server } from '@/services/storage/serverSchema';
@@ -84,11 +85,7 @@ function ServerConsole({ server, navigation }: ServerConsoleProps): ReactElement
   const closeSheet = (): void => setOpenSheet(null);
   const disconnect = (): void => void sessions.getState().disconnect(server.id);
 
-  useEffect(() => {
-    // After a refusal, connecting asks for the password at once. The banner explains why first.
-    const { failure } = selectSession(sessions.getState(), server.id);
-    if (failure?.kind !== 'signInRefused') void sessions.getState().connect(server.id);
-  }, [server.id, sessions]);
+  useConnectOnMount(server.id);
 
   const { toolbar, menuSheet } = useConsoleToolbar({
     serverId: server.id,

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { format } from 'date-fns';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { useCanQueryServer } from '@/components/cmdlet-picker/useCanQueryServer';
@@ -14,6 +14,7 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { ScrollContent } from '@/components/ui/ScrollContent';
 import { useStores } from '@/contexts/AppContext';
+import { useConnectOnMount } from '@/hooks/useConnectOnMount';
 import type { RootScreenProps } from '@/navigation/routes';
 import type { OverviewTable } from '@/services/overview/overviewTables';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
@@ -33,11 +34,7 @@ export function OverviewScreen({ route, navigation }: RootScreenProps<'Overview'
   const canQuery = useCanQueryServer(serverId);
   const { overview, updatedAt, refresh } = useOverview(serverId, useIsFocused());
 
-  useEffect(() => {
-    // After a refusal, connecting asks for the password at once. The banner explains why first.
-    const { failure } = selectSession(sessions.getState(), serverId);
-    if (failure?.kind !== 'signInRefused') void sessions.getState().connect(serverId);
-  }, [serverId, sessions]);
+  useConnectOnMount(serverId);
 
   const isIdle = canQuery && session.state === 'connected';
   const hasValues = overview.isWindows !== undefined;

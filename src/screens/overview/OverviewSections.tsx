@@ -34,7 +34,7 @@ export function OverviewSections({ overview, onOpenTable }: OverviewSectionsProp
         onOpenTable={createOpener(OVERVIEW_TABLES.disks)}
       />
       <OverviewSection
-        title="Top processes"
+        title="Top processes by memory"
         part={overview.processes}
         hasCount
         emptyMessage="No process is visible to this account."

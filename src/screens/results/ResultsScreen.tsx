@@ -10,6 +10,7 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { ScrollContent } from '@/components/ui/ScrollContent';
 import { SearchField } from '@/components/ui/SearchField';
 import { spacing } from '@/constants/theme';
 import { useServices, useStores } from '@/contexts/AppContext';
@@ -104,10 +105,10 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
     }
     if (!table) {
       return (
-        <>
-          <View style={styles.controls}>{isServerBusy && <ServerBusyBanner onOpenConsole={openConsole} />}</View>
+        <ScrollContent>
+          {isServerBusy && <ServerBusyBanner onOpenConsole={openConsole} />}
           <LoadingPlaceholder />
-        </>
+        </ScrollContent>
       );
     }
     if (!hasRows) return <EmptyState icon="table-off" title="No rows" message="The server found nothing to list." />;

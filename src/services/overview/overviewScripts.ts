@@ -76,7 +76,22 @@ foreach ($drive in [System.IO.DriveInfo]::GetDrives() | Sort-Object Name -Unique
 
 export const PROCESSES_BY_MEMORY_SCRIPT = 'Get-Process | Sort-Object WorkingSet64 -Descending';
 
-export const PROCESSES_BY_CPU_SCRIPT = 'Get-Process | Sort-Object CPU -Descending';
+export const PROCESSES_BY_CPU_SCRIPT = String.raw`
+# The CPU property counts seconds since a process started, so the current load takes two samples.
+$stopwatch = [System.Diagnostics.Stopwatch]::StartNew()
+$samples = @{}
+foreach ($process in Get-Process) { $samples[$process.Id] = @{ Cpu = $process.CPU; At = $stopwatch.Elapsed } }
+Start-Sleep -Milliseconds 500
+Get-Process | ForEach-Object {
+    $sample = $samples[$_.Id]
+    $percent = $null
+    if ($null -ne $sample.Cpu -and $_.CPU -ge $sample.Cpu) {
+        $availableSeconds = ($stopwatch.Elapsed - $sample.At).TotalSeconds * [Environment]::ProcessorCount
+        $percent = [Math]::Round(100 * ($_.CPU - $sample.Cpu) / $availableSeconds)
+    }
+    Add-Member -InputObject $_ -NotePropertyName 'CPU%' -NotePropertyValue $percent -PassThru
+} | Sort-Object 'CPU%' -Descending
+`;
 
 export const STOPPED_SERVICES_SCRIPT = String.raw`
 # PowerShell 7 writes an error for each protected service whose description it cannot read.

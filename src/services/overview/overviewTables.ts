@@ -15,21 +15,19 @@ export interface OverviewTable {
   sortOrder?: SortOrder;
 }
 
-const PROCESS_COLUMNS = ['ProcessName', 'WS', 'CPU', 'Id'];
-
 /** The table that each part of the overview opens. */
 export const OVERVIEW_TABLES = {
   system: { title: 'System', source: { kind: 'script', script: SYSTEM_SCRIPT } },
   disks: { title: 'Disks', source: { kind: 'script', script: DISKS_SCRIPT } },
   processesByMemory: {
     title: 'Processes',
-    source: { kind: 'script', script: PROCESSES_BY_MEMORY_SCRIPT, columnNames: PROCESS_COLUMNS },
+    source: { kind: 'script', script: PROCESSES_BY_MEMORY_SCRIPT, columnNames: ['ProcessName', 'WS', 'CPU', 'Id'] },
     sortOrder: { columnName: 'WS', isDescending: true },
   },
   processesByCpu: {
     title: 'Processes',
-    source: { kind: 'script', script: PROCESSES_BY_CPU_SCRIPT, columnNames: PROCESS_COLUMNS },
-    sortOrder: { columnName: 'CPU', isDescending: true },
+    source: { kind: 'script', script: PROCESSES_BY_CPU_SCRIPT, columnNames: ['ProcessName', 'CPU%', 'WS', 'Id'] },
+    sortOrder: { columnName: 'CPU%', isDescending: true },
   },
   services: {
     title: 'Stopped services',

@@ -24,11 +24,14 @@ export function formatExactCell(cell: Cell): string {
   return typeof cell === 'number' ? String(cell) : cell.text;
 }
 
-function formatNumber(value: number): string {
-  return String(Math.abs(value) < 0.01 ? Number(value.toPrecision(2)) : Number(value.toFixed(2)));
+/** A fixed number of decimals aligns the digits of a column. */
+function formatDecimal(value: number): string {
+  return value !== 0 && Math.abs(value) < 0.01 ? value.toPrecision(2) : value.toFixed(2);
 }
 
 export function createColumn(typeName: string, name: string, cells: Cell[]): TableColumn {
+  const hasFractions = cells.some((cell) => typeof cell === 'number' && !Number.isInteger(cell));
+  const formatNumber = hasFractions ? formatDecimal : String;
   const formatValue = isByteProperty(typeName, name) ? formatByteCount : formatNumber;
   return {
     name,
