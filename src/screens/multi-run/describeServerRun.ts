@@ -2,6 +2,7 @@ import type { IconName } from '@/components/ui/Icon';
 import type { ColorName } from '@/constants/theme';
 import type { ServerRun, ServerRunStatus } from '@/stores/multi-run/MultiRun';
 import type { OutputLine, SessionOutput } from '@/stores/sessions/SessionOutput';
+import { formatCount } from '@/utils/formatCount';
 
 interface StatusAppearance {
   label: string;
@@ -35,15 +36,19 @@ export function describeServerRun(serverRun: ServerRun, liveOutput: SessionOutpu
   if (status === 'stopped') return execution ? 'Stopped while running' : 'Stopped before it ran';
   if (execution?.result.status === 'unknown') return 'Result unknown';
 
-  const lines = listOutputLines(serverRun, liveOutput);
-  const lastText = lines.findLast(({ text }) => text.trim() !== '')?.text.trim();
+  const lines = listOutputLines(serverRun, liveOutput).filter(({ text }) => text.trim() !== '');
+  const lastText = lines.at(-1)?.text.trim();
   const findFirstText = (kind: OutputLine['kind']): string | undefined =>
-    lines.find((line) => line.kind === kind && line.text.trim() !== '')?.text.trim();
+    lines.find((line) => line.kind === kind)?.text.trim();
   if (status === 'running') {
     const progress = liveOutput.progress.at(-1);
     return progress ? `${progress.activity}: ${progress.statusDescription}` : (lastText ?? 'Running');
   }
-  if (status === 'ok') return findFirstText('warning') ?? lastText ?? 'No output';
+  if (status === 'ok') {
+    // The last row of a table would pass for the whole result.
+    const outputSummary = lines.length > 1 ? `${formatCount(lines.length, 'line')} of output` : lastText;
+    return findFirstText('warning') ?? outputSummary ?? 'No output';
+  }
   const exitCode = execution?.result.exitCode;
   return findFirstText('error') ?? (exitCode ? `Exit code ${exitCode}` : 'Failed');
 }

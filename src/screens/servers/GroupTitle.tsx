@@ -40,7 +40,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     minHeight: sizes.touchTarget,
-    paddingRight: spacing.md + 1,
+    paddingRight: spacing.sm,
   },
   title: { flex: 1 },
 });
