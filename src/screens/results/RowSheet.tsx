@@ -34,7 +34,7 @@ const ACTION_ICONS: Record<RowAction['label'], IconName> = {
   Restart: 'restart',
   Stop: 'stop',
   Inspect: 'magnify',
-  'Last lines': 'text',
+  Tail: 'text',
   Hash: 'pound',
   List: 'format-list-bulleted',
   'Go to': 'folder-outline',

@@ -3,7 +3,7 @@ import { quoteArgument, quoteString } from '@/powershell/quoteArgument';
 import type { RowTarget } from './ResultTable';
 
 export interface RowAction {
-  label: 'Start' | 'Restart' | 'Stop' | 'Inspect' | 'Last lines' | 'Hash' | 'List' | 'Go to' | 'Delete';
+  label: 'Start' | 'Restart' | 'Stop' | 'Inspect' | 'Tail' | 'Hash' | 'List' | 'Go to' | 'Delete';
   command: string;
 }
 
@@ -35,7 +35,7 @@ export function listRowActions(target: RowTarget): RowAction[] {
   const deleteAction: RowAction = { label: 'Delete', command: `Remove-Item ${pathArgument}` };
   return target.kind === 'file'
     ? [
-        { label: 'Last lines', command: `Get-Content ${pathArgument} -Tail 50` },
+        { label: 'Tail', command: `Get-Content ${pathArgument} -Tail 50` },
         { label: 'Hash', command: `Get-FileHash ${pathArgument}` },
         deleteAction,
       ]

@@ -46,12 +46,13 @@ export async function queryTable(
   const defaultColumns = moveNameIntoView(
     reply.columns.map(({ name, cells }) => createColumn(reply.typeName, name, cells)),
   );
+  const propertyNames = [...reply.propertyNames].sort(comparePropertyNames);
   return {
     typeName: reply.typeName,
     rowCount: reply.rowCount,
     totalRowCount: Math.max(reply.totalRowCount, source.kind === 'result' ? source.objectCount : 0),
     defaultColumns,
-    columnNames: [...new Set([...defaultColumns.map((column) => column.name), ...reply.propertyNames])],
+    columnNames: [...new Set([...defaultColumns.map((column) => column.name), ...propertyNames])],
   };
 }
 
@@ -76,7 +77,12 @@ export async function queryRow(
     const isLargeByteCount = typeof cell === 'number' && cell >= 1024 && isByteProperty(typeName, name);
     return { name, text: isLargeByteCount ? `${formatByteCount(cell)} (${cell})` : formatExactCell(cell) };
   });
-  return { properties, target };
+  return { properties: properties.sort((first, second) => comparePropertyNames(first.name, second.name)), target };
+}
+
+/** Moves the properties that PowerShell adds, such as PSPath, behind the object's own. */
+function comparePropertyNames(first: string, second: string): number {
+  return Number(/^PS[A-Z]/.test(first)) - Number(/^PS[A-Z]/.test(second));
 }
 
 function identifyObjects(source: TableSource): QueryParameters {
@@ -88,9 +94,9 @@ function parseReply<Reply>(schema: z.ZodType<Reply>, reply: unknown): Reply {
   return schema.parse(reply);
 }
 
-/** PowerShell prints the name of a process or a file last, where a phone would not show it. */
+/** PowerShell prints the name of a process or a file last, where a phone would not show it. The numbers follow it. */
 function moveNameIntoView(columns: TableColumn[]): TableColumn[] {
   const nameColumn = columns.find((column) => NAME_COLUMN.test(column.name));
   if (!nameColumn || columns.indexOf(nameColumn) < VISIBLE_COLUMN_COUNT) return columns;
-  return [nameColumn, ...columns.filter((column) => column !== nameColumn)];
+  return [...new Set([nameColumn, ...columns.filter((column) => column.isNumeric), ...columns])];
 }

@@ -38,7 +38,7 @@ async function getActionCommand(command: string, rowIndex: number, label: RowAct
 describe('default columns', () => {
   it.each([
     ['Get-Process -Id $PID', ['ProcessName', 'NPM', 'PM', 'WS', 'CPU', 'Id', 'SI']],
-    ['Get-Item /etc, /etc/passwd', ['Name', 'UnixMode', 'User', 'Group', 'LastWriteTime', 'Size']],
+    ['Get-Item /etc, /etc/passwd', ['Name', 'Size', 'UnixMode', 'User', 'Group', 'LastWriteTime']],
     ['Get-Process -Id $PID | Select-Object Id, Name', ['Id', 'Name']],
     ['[pscustomobject]@{ A = 1 }, [pscustomobject]@{ B = 2 }', ['A', 'B']],
     ['@{ Size = 1; Count = 2 }', ['Name', 'Value']],

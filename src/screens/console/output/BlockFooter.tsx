@@ -92,7 +92,7 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
-  chipButton: { minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  chipButton: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   summary: { flex: 1, minWidth: sizes.touchTarget, marginLeft: spacing.sm },
 });
