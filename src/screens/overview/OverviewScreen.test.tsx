@@ -32,11 +32,11 @@ describe('OverviewScreen', () => {
 
   it('waits for a running command and says so', async () => {
     const { startLongCommand, interrupt } = await renderQueryConsole(answerQuery);
-    await startLongCommand();
+    startLongCommand();
     await pressButton('Overview');
     await screen.findByText('The server is busy with a command');
 
-    await interrupt();
+    interrupt();
 
     expect(await screen.findByText('92% full')).toBeOnTheScreen();
   });

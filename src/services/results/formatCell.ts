@@ -8,7 +8,6 @@ const BYTE_PROPERTIES: [typeName: RegExp, propertyName: RegExp][] = [
   [/\.IO\.(File|Directory)Info$/, /^(Length|Size)$/],
   [/(\.PSDriveInfo|^Poshdeck\.Disk)$/, /^(Size|Used|Free)$/],
 ];
-// eslint-disable-next-line no-control-regex -- A colour sequence starts with ESC.
 const COLOR_SEQUENCE = /\u001b\[[\d;]*m/g;
 
 export function isByteProperty(typeName: string, propertyName: string): boolean {
