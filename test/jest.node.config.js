@@ -8,6 +8,8 @@ module.exports = {
   ...baseConfig,
   testEnvironment: 'node',
   testMatch: ['<rootDir>/test/{integration,corpus,fuzz}/**/*.test.ts'],
+  // Much of an integration test is spent waiting for sshd and PowerShell. Jest's default is one worker on two cores.
+  maxWorkers: '100%',
   testTimeout: 60_000,
   transform: { '\\.m?[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
 };

@@ -46,3 +46,23 @@ test('server form', async ({ app, page }) => {
   await app.pressButton('Close form');
   await captureScreen(page, 'server-form-discard');
 });
+
+test('server form with a saved key', async ({ app, page }) => {
+  await app.open({ isSeeded: false });
+  await fillServerForm(app, 'Print server', { ...DEMO_LOGIN, host: 'hostkey.test' });
+  await page.getByRole('radio', { name: 'Private key' }).click();
+  await app.pressButton('Generate');
+  await app.pressButton('Close');
+  await app.pressButton('Test Connection');
+  await expect(page.getByText('Trust this server?')).toBeVisible();
+  await captureScreen(page, 'server-form-host-key');
+  await app.pressButton('Trust and connect');
+  await app.pressButton('Save');
+  await openServerMenu(app, 'Print server');
+  await page.getByRole('dialog').getByRole('button', { name: 'Edit' }).click();
+  await app.pressButton('Replace key');
+  await captureScreen(page, 'server-form-replace-key');
+  await app.fillField('Host', 'other.test');
+  await app.pressButton('Paste');
+  await captureScreen(page, 'server-form-paste-key');
+});

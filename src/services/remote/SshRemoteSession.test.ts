@@ -66,6 +66,16 @@ it('names the jump host that does not respond', async () => {
   expect(await failure).toEqual({ kind: 'timeout', jumpServer: { id: jumpServer.id, name: 'Bastion' } });
 });
 
+it('quotes a server that refuses the connection before its version line', async () => {
+  const { failure } = startSession();
+
+  server.sendBytes('Exceeded MaxStartups\r\n');
+  server.clientStream.close();
+  await jest.advanceTimersByTimeAsync(0);
+
+  expect((await failure)?.detail).toContain('“Exceeded MaxStartups”');
+});
+
 it('does not count the time of a prompt towards the timeout', async () => {
   const { states, prompts } = startSession(async () => {
     await new Promise((resolve) => setTimeout(resolve, 5000));

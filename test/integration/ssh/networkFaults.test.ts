@@ -6,9 +6,9 @@ import { pollUntil } from '../support/pollUntil';
 import type { LinkFault, LinkProxy } from '../support/startLinkProxy';
 import { startOpenSshServer, type OpenSshServer } from '../support/startOpenSshServer';
 import { createLogin, SessionProbe } from './SessionProbe';
+import { installSkippableClock, skipToKeepaliveTimeout } from './skippableClock';
 import { startProxyForTest } from './testServers';
 
-const KEEPALIVE_TIMEOUT_MS = 30_000;
 /** The compressed size of PowerShell's greeting varies between processes. */
 const GREETING_VARIATION_BYTES = 100;
 
@@ -33,8 +33,7 @@ beforeAll(async () => {
 });
 afterAll(() => sshd.stop());
 
-// The clock also follows real time. A test skips ahead only to reach the timeout that a stall must trigger.
-beforeEach(() => jest.useFakeTimers({ advanceTimers: true, doNotFake: ['nextTick', 'performance', 'setImmediate'] }));
+beforeEach(installSkippableClock);
 afterEach(() => jest.useRealTimers());
 
 describe('while connecting', () => {
@@ -77,7 +76,7 @@ describe('during endless output', () => {
     await pollUntil(() => probe.stdout.length > thousandCount * 1000);
 
     proxy.injectFault(kind);
-    if (kind === 'stall') await jest.advanceTimersByTimeAsync(KEEPALIVE_TIMEOUT_MS * 2);
+    if (kind === 'stall') await skipToKeepaliveTimeout();
 
     expect((await running).status).toBe('unknown');
     expect([probe.states.at(-1), probe.failure]).toEqual(['closed', { kind: 'connectionLost' }]);
