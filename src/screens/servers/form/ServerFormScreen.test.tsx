@@ -219,6 +219,16 @@ it('keeps the saved key when no replacement is added', async () => {
   expect((await saveForm(stores)).secret).toBe(key);
 });
 
+it('asks again for a changed host after a replacement was abandoned', async () => {
+  await openEditForm({ authMethod: 'key' }, await generatePrivateKey());
+  await pressButton('Replace key');
+  await pressButton('Use saved key');
+
+  await fillFields({ Host: 'other.test' });
+
+  expect(screen.getByText('The saved key belongs to another address')).toBeOnTheScreen();
+});
+
 it('stores a generated key even after Remember was turned off for the password', async () => {
   const { stores } = await openNewForm();
   await userEvent.press(screen.getByRole('radio', { name: 'Private key' }));

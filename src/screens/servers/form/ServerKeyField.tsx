@@ -25,7 +25,12 @@ export function ServerKeyField({ serverForm }: { serverForm: ServerForm }): Reac
         <StatusBanner
           tone="info"
           title={selectedKey ? 'The saved key stays until you add another' : 'The saved key belongs to another address'}
-          actions={[{ label: 'Use saved key', onPress: () => changeKey(storedSecret.value) }]}
+          actions={[
+            {
+              label: 'Use saved key',
+              onPress: () => (selectedKey ? setIsReplacing(false) : changeKey(storedSecret.value)),
+            },
+          ]}
         />
       )}
       <PrivateKeyField
