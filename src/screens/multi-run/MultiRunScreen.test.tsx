@@ -113,5 +113,5 @@ it('shares the report as a text file', async () => {
 
   await pressButton('Share report');
 
-  expect(Buffer.from(services.files.shareFile.mock.calls[0]![0].bytes).toString()).toContain('== WEB-2: OK');
+  expect(Buffer.from(services.files.shareFile.mock.calls[0]?.[0].bytes ?? []).toString()).toContain('== WEB-2: OK');
 });

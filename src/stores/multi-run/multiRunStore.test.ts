@@ -1,3 +1,5 @@
+import assert from 'node:assert';
+
 import { waitFor } from '@testing-library/react-native';
 
 import type { Server } from '@/services/storage/serverSchema';
@@ -22,13 +24,18 @@ async function createFixture(serverOverrides: Partial<Server>[], secret: string 
     servers.push(await saveServer(stores, { name: `WEB-${index + 1}`, ...overrides }, secret));
   }
   const multiRun = stores.multiRun.getState();
-  const getRun = () => stores.multiRun.getState().run!;
+  const getRun = () => {
+    const { run } = stores.multiRun.getState();
+    assert(run);
+    return run;
+  };
   const getStatuses = () => getRun().serverRuns.map(({ status }) => status);
   const getPrompts = () => stores.prompts.getState().queue;
   return {
     services,
     stores,
     servers,
+    firstServerId: servers[0]?.id ?? '',
     multiRun,
     getRun,
     getStatuses,
@@ -39,8 +46,10 @@ async function createFixture(serverOverrides: Partial<Server>[], secret: string 
       listFakeSessions(services).flatMap(({ hasSentSecret, connection }) => (hasSentSecret ? connection?.secret : [])),
     async answerSecretPrompt(answer: EnteredSecret | null) {
       await waitFor(() => expect(getPrompts()).toHaveLength(1));
-      const { id, prompt } = getPrompts()[0]!;
-      if (prompt.kind === 'secret') stores.prompts.getState().answerPrompt(id, () => prompt.respond(answer));
+      const [queuedPrompt] = getPrompts();
+      assert(queuedPrompt?.prompt.kind === 'secret');
+      const { id, prompt } = queuedPrompt;
+      stores.prompts.getState().answerPrompt(id, () => prompt.respond(answer));
     },
   };
 }
@@ -77,8 +86,8 @@ describe('running', () => {
   });
 
   it('closes only the connections that it opened', async () => {
-    const { runCommand, stores, servers } = await createFixture(repeatServer(2));
-    await stores.sessions.getState().connect(servers[0]!.id);
+    const { runCommand, stores, servers, firstServerId } = await createFixture(repeatServer(2));
+    await stores.sessions.getState().connect(firstServerId);
 
     await runCommand('Get-Date');
 
@@ -86,8 +95,8 @@ describe('running', () => {
   });
 
   it('sends nothing through a Console that has entered another computer', async () => {
-    const { runCommand, stores, servers, services } = await createFixture([{}]);
-    await stores.sessions.getState().run(servers[0]!.id, 'Enter-PSSession dc01');
+    const { runCommand, stores, firstServerId, services } = await createFixture([{}]);
+    await stores.sessions.getState().run(firstServerId, 'Enter-PSSession dc01');
 
     await runCommand('Restart-Computer');
 
@@ -185,7 +194,7 @@ describe('account lockout', () => {
 
   it('does not use a password that a Console was refused with', async () => {
     const fixture = await createFixture(repeatServer(2), REFUSED_PASSWORD);
-    await fixture.stores.sessions.getState().connect(fixture.servers[0]!.id);
+    await fixture.stores.sessions.getState().connect(fixture.firstServerId);
 
     const pendingRun = fixture.multiRun.startRun({ kind: 'command', command: 'Get-Date' }, fixture.servers.slice(1));
     await fixture.answerSecretPrompt(null);

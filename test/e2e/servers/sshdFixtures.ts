@@ -11,6 +11,8 @@ async function provideOpenSshServer(provide: (server: OpenSshServer) => Promise<
 
 /** Two OpenSSH servers with different passwords and host keys. */
 export const test = baseTest.extend<{ bastion: OpenSshServer; target: OpenSshServer }>({
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   bastion: ({}, provide) => provideOpenSshServer(provide),
+  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
   target: ({}, provide) => provideOpenSshServer(provide),
 });
