@@ -8,6 +8,10 @@ import type {
   HistoryResult,
   ScriptReference,
 } from '@/services/storage/HistoryRepository';
+import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
+
+/** Masking takes about a second a megabyte on a phone, so a longer command is first sent and shown as running. */
+const MAX_UNDEFERRED_COMMAND_LENGTH = 20_000;
 
 /** Every action rejects when storage fails. */
 interface HistoryState {
@@ -41,6 +45,7 @@ export function createHistoryStore(repository: HistoryRepository): HistoryStore 
       readCommand: (entry) => repository.readCommand(entry),
 
       async recordCommand(serverId, command, script) {
+        if (command.length > MAX_UNDEFERRED_COMMAND_LENGTH) await yieldToEventLoop();
         const id = createUuid();
         const entry = { id, serverId, command: maskSecrets(command), ranAt: new Date().toISOString(), script };
         setEntries(serverId, await repository.addEntry({ ...entry, status: 'unknown' }));

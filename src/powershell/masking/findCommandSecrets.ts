@@ -18,8 +18,11 @@ const RULES_BY_COMMANDS: Record<string, CommandRule> = {
   'net net1': findNetPassword,
   'set-variable new-variable set sv nv setx set-item new-item set-itemproperty new-itemproperty sp reg': findNamedValue,
   'psexec psexec64 sshpass certutil az docker podman helm mongosh winrs': createOptionRule(/^-p:?$/i),
-  'schtasks systeminfo tasklist taskkill driverquery gpresult': createOptionRule(/^[/-]r?p$/i),
+  'schtasks systeminfo tasklist taskkill driverquery gpresult manage-bde signtool': createOptionRule(/^[/-]r?p$/i),
   'sqlcmd osql bcp unzip': createOptionRule(/^-P$/),
+  'slmgr slmgr.vbs': createOptionRule(/^[/-]ipk$/i),
+  openssl: createPrefixRule(/^pass:/),
+  netsh: createPrefixRule(/^keyMaterial=/i),
   'redis-cli': createOptionRule(/^-a$/),
   'ldapsearch ldapmodify ldapadd': createOptionRule(/^-w$/),
   'ssh-keygen': createOptionRule(/^-[NP]$/),
@@ -60,7 +63,8 @@ function findSecureStringText(source: string, terms: Term[]): SecretRange[] {
 
 function findConstructorPassword(source: string, terms: Term[]): SecretRange[] {
   const [typeName, ...operands] = getOperands(source, terms);
-  if (!typeName || !/(?:Network|PS)Credential$/i.test(getCommandName(source, typeName))) return [];
+  if (!typeName || !/(?:(?:Network|PS)Credential|X509Certificate2?)$/i.test(getCommandName(source, typeName)))
+    return [];
   const argumentList = operands[0]?.kind === 'open' ? (operands[0].groups[0]?.terms ?? []) : operands;
   return findLiteralValues(source, getOperands(source, argumentList)[1], LABEL);
 }

@@ -11,7 +11,7 @@ const MAX_NAME_LENGTH = 80;
 const PASSWORD_METHOD = /(?:Set|Change|Reset)Password$/i;
 /** Calls whose password follows other arguments, with the index of that password. */
 const CREDENTIAL_CALLS: [callee: RegExp, argumentIndex: number][] = [
-  [/(?:(?:Network|PS)Credential(?:\]::new)?|ValidateCredentials)$/i, 1],
+  [/(?:(?:(?:Network|PS)Credential|X509Certificate2?)(?:\]::new)?|ValidateCredentials)$/i, 1],
   [/DirectoryEntry(?:\]::new)?$/i, 2],
 ];
 

@@ -18,6 +18,8 @@ const EXPANSION = /^(?:\w+ )?(?:\$[\w:]+|\$\{[^}]*\}|\$\([^]*\))$/;
 const SELF_DESCRIBING_SECRETS: [label: string, pattern: RegExp][] = [
   ['Password', /:\/\/[^\s:/@]*:([^\s/]+)(?=@)/g],
   ['Token', /\bBearer +([\w.~+/=-]+)/g],
+  ['Signature', /[?&]sig=([^&#\s]+)/g],
+  ['Password', /\bIDENTIFIED BY '([^']+)/gi],
   ['Private key', /PRIVATE KEY-----\s*([\w+/=][\w+/=\s]*[\w+/=])/g],
 ];
 
