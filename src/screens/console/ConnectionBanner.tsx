@@ -78,7 +78,12 @@ export function ConnectionBanner({ server, session, onEditServer }: ConnectionBa
   return (
     <>
       {banner && (
-        <ScrollView style={styles.frame} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
+        <ScrollView
+          style={styles.frame}
+          contentContainerStyle={styles.content}
+          keyboardShouldPersistTaps="handled"
+          tabIndex={0}
+        >
           <StatusBanner {...banner} />
         </ScrollView>
       )}

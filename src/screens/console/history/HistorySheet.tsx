@@ -1,8 +1,6 @@
-import { FlashList } from '@shopify/flash-list';
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 
-import { ListCell } from '@/components/ListCell';
 import { Button } from '@/components/ui/Button';
 import { ConfirmSheet } from '@/components/ui/ConfirmSheet';
 import { EmptyState } from '@/components/ui/EmptyState';
@@ -10,6 +8,7 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { SearchField } from '@/components/ui/SearchField';
 import { Sheet } from '@/components/ui/Sheet';
 import { useActionAfterClose } from '@/components/ui/useActionAfterClose';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { useStores } from '@/contexts/AppContext';
 import type { HistoryEntry } from '@/services/storage/HistoryRepository';
 import type { Server } from '@/services/storage/serverSchema';
@@ -84,9 +83,8 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
     return (
       <>
         <SearchField placeholder="Search history" value={searchText} onChangeText={setSearchText} />
-        <FlashList
+        <VirtualList
           data={entries.filter((entry) => entry.command.toLowerCase().includes(term))}
-          CellRendererComponent={ListCell}
           keyExtractor={(entry) => entry.id}
           renderItem={({ item }) => (
             <HistoryRow
@@ -97,8 +95,6 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
               onPress={() => closeWithAction(() => onSelect(item))}
             />
           )}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           ListEmptyComponent={<EmptyState icon="magnify" title="No matching commands" message="Try a shorter word." />}
         />
       </>
