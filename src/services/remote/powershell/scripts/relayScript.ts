@@ -2,7 +2,10 @@
 export const RELAY_SCRIPT = String.raw`
 $startInfo = [Diagnostics.ProcessStartInfo]::new((Get-Process -Id $PID).Path, '-s -NoLogo -NoProfile')
 $startInfo.UseShellExecute = $false
+$startInfo.CreateNoWindow = $true
 $startInfo.RedirectStandardInput = $true
+# With the UTF-8 code page, .NET Framework would write a byte order mark before the first packet.
+if ([Console]::InputEncoding.GetPreamble().Length -gt 0) { [Console]::InputEncoding = [Text.UTF8Encoding]::new() }
 $server = [Diagnostics.Process]::Start($startInfo)
 $serverInput = $server.StandardInput.BaseStream
 $buffer = [byte[]]::new(65536)
