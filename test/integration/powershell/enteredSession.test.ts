@@ -6,17 +6,42 @@ import { setUpSharedSession } from './setUpSharedSession';
 
 const shared = setUpSharedSession();
 
-describe('Enter-PSSession', () => {
-  beforeAll(async () => {
-    const { host, port, username, userKeyPath, directory } = shared.server;
-    const knownHostsPath = path.join(directory, 'known_hosts');
-    writeFileSync(knownHostsPath, '');
-    await shared.recorder.run(`
+beforeAll(async () => {
+  const { host, port, username, userKeyPath, directory } = shared.server;
+  const knownHostsPath = path.join(directory, 'known_hosts');
+  writeFileSync(knownHostsPath, '');
+  await shared.recorder.run(`
       $side = 'outer'
       $options = @{ StrictHostKeyChecking = 'accept-new'; UserKnownHostsFile = '${knownHostsPath}'; LogLevel = 'ERROR' }
       $inner = New-PSSession -HostName ${host} -Port ${port} -UserName ${username} -KeyFilePath '${userKeyPath}' -Options $options
       Invoke-Command $inner { $side = 'inner' }`);
+});
+
+describe('Invoke-Command', () => {
+  const runRemotely = (script: string) => shared.recorder.run(`Invoke-Command $inner { ${script} }`);
+
+  it.each([
+    ['Write-Host note', 'note'],
+    ['Write-Warning note', 'WARNING: note'],
+    ['Write-Verbose note -Verbose', 'VERBOSE: note'],
+  ])('shows %s once', async (script, expectedLine) => {
+    expect((await runRemotely(script)).lines).toEqual([expectedLine]);
   });
+
+  it('prints a table that the other computer formatted, and captures no objects', async () => {
+    const result = await runRemotely('Get-Item /etc | Format-Table Name');
+
+    expect(result).toMatchObject({ lines: ['Name', '----', 'etc'], capturedObjects: undefined });
+  });
+
+  it('keeps the added computer column close to the others', async () => {
+    const { lines } = await runRemotely('Get-Item /etc');
+
+    expect(lines.at(-1)?.length).toBeLessThan(160);
+  });
+});
+
+describe('Enter-PSSession', () => {
   beforeEach(() => shared.recorder.run('Enter-PSSession $inner'));
   afterEach(() => shared.recorder.run('Exit-PSSession'));
 

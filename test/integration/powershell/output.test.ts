@@ -104,6 +104,13 @@ describe('streams', () => {
     expect((await run('@(Get-Runspace).Count')).lines).toEqual(['1']);
   });
 
+  it.each([
+    ['"direct" | Out-Host', 'direct'],
+    ['New-Item unused.txt -WhatIf', 'What if:'],
+  ])('keeps the text of %s behind bulk output', async (statement, expectedText) => {
+    expect((await run(`1..500; ${statement}`)).lines.at(-1)).toContain(expectedText);
+  });
+
   it('translates Write-Host colours and -NoNewline', async () => {
     const result = await run('Write-Host a -NoNewline; Write-Host b -ForegroundColor Red -BackgroundColor DarkBlue');
 
@@ -179,6 +186,54 @@ describe('formatting', () => {
 
   it.each(['', '| Format-Table'])('keeps the long values of a late row %s', async (suffix) => {
     expect((await run(`${LATE_ROWS} ${suffix}`)).lines.at(-1)).toBe('SRV-WAREHOUSE-10 unreachable');
+  });
+
+  it('keeps the long address of a late row', async () => {
+    const result = await run(`'10.0.0.1', '10.0.0.2', '192.168.100.200' | ForEach-Object {
+      [pscustomobject]@{ Address = [ipaddress] $_ }; Start-Sleep -Milliseconds 400 }`);
+
+    expect(result.lines.at(-1)).toBe('192.168.100.200');
+  });
+
+  it('prints one header above slow rows that have hidden properties', async () => {
+    const result = await run(`Update-TypeData -TypeName Test.Row -DefaultDisplayPropertySet Name -Force
+      1..3 | ForEach-Object {
+        [pscustomobject]@{ PSTypeName = 'Test.Row'; Name = $_; Hidden = 'secret' }; Start-Sleep -Milliseconds 400 }`);
+
+    expect(result.lines.map((line) => line.trim())).toEqual(['Name', '----', '1', '2', '3']);
+  });
+
+  it.each(['Get-PSProvider', `Get-Item /etc | Format-Table @{ Expression = 'Name'; Width = 20 }, Mode, FullName`])(
+    'keeps the columns of %s close together',
+    async (command) => {
+      expect((await run(command)).lines[0]?.length).toBeLessThan(120);
+    },
+  );
+
+  it('removes the padding after a row', async () => {
+    expect((await run(`[pscustomobject]@{ Name = 'row' + ' ' * 900 }`)).lines.at(-1)).toBe('row');
+  });
+
+  it('prints every row of a long table in order', async () => {
+    const result = await run('1..3000 | ForEach-Object { [pscustomobject]@{ Number = $_ } }');
+
+    expect(result.lines.slice(2).map((line) => line.trim())).toEqual(createRange(3000));
+  });
+
+  describe.each(['-Last 3', '-Skip 1', '-Index 0, 2'])('Format-Table | Select-Object %s', (selection) => {
+    const command = `Get-Item /etc, /usr | Format-Table Name | Select-Object ${selection}`;
+
+    it('reports one error and continues', async () => {
+      const result = await run(`${command}; 'after'`);
+
+      expect(result).toMatchObject({ status: 'error', lines: [expect.stringContaining('put it last'), 'after'] });
+    });
+
+    it('leaves the session able to format', async () => {
+      await run(command);
+
+      expect((await run('[pscustomobject]@{ Name = "row" }')).lines).toEqual(['Name', '----', 'row']);
+    });
   });
 
   it('starts a new table for an object with other properties', async () => {

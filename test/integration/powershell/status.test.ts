@@ -91,6 +91,7 @@ describe('Stop', () => {
     ['a sleep', '"started"; Start-Sleep 300'],
     ['a native program', `sh -c 'echo started; exec sleep 300'`],
     ['endless output', 'while ($true) { "started" }'],
+    ['an endless table', '"started"; while ($true) { Get-ChildItem /etc }'],
   ])('cancels %s and keeps the session', async (_, command) => {
     await run('$x = 7');
 

@@ -30,6 +30,9 @@ const KEY_EXCHANGE_ACTIVITY = {
   percentComplete: null,
 };
 
+/** These write straight to the host, where their text would overtake a batch. */
+const DIRECT_HOST_WRITE_PATTERN = /WhatIf|Out-Host|Out-Default|\$Host\.UI\.Write/i;
+
 /** One command or script, from its pipeline to its result. */
 export class CommandExecution {
   readonly output: CommandOutput;
@@ -90,7 +93,7 @@ export class CommandExecution {
       RunId: this.output.runId,
       ResultId: resultId,
       // An entered session does not forward what the batch worker writes after a pipeline has ended.
-      AllowsBatches: !isRunspacePushed,
+      AllowsBatches: !isRunspacePushed && !DIRECT_HOST_WRITE_PATTERN.test(this.source.text),
       RestoresStatus: this.source.text.includes('$?'),
       StartsTranscript: /Start-Transcript/i.test(this.source.text),
     };

@@ -24,6 +24,8 @@ interface StatusRecord {
 const YELLOW = 14;
 const COMPLETED_PROGRESS_TYPE = 1;
 const MAX_QUOTED_LINE_LENGTH = 200;
+const FORMAT_ERROR_MESSAGE =
+  'Some output could not be shown. If the command uses Format-Table or another Format cmdlet, put it last.';
 const ANSI_STYLE_PATTERN = /\u001b\[[\d;]*m/g;
 
 export function parseStatusRecord(payload: string): StatusRecord {
@@ -132,6 +134,9 @@ export class CommandOutput {
       case 'terminatingError':
         this.hasTerminatingError = true;
         this.emitError(this.addSourceLine(payload));
+        break;
+      case 'formatError':
+        this.reportError(FORMAT_ERROR_MESSAGE);
         break;
       case 'failure':
         this.handleFailure(payload);

@@ -18,6 +18,7 @@ import type { RsaKeyProvider } from './RsaKeyRepository';
 import { describeScriptSource, runSavedScript } from './runSavedScript';
 import { PREPARE_RUNSPACE_SCRIPT } from './scripts/prepareRunspaceScript';
 import { RUN_QUERY_SCRIPT } from './scripts/runQueryScript';
+import { WARM_UP_SCRIPT } from './scripts/warmUpScript';
 
 /** Runs commands, scripts and queries, one at a time, in a PowerShell whose server mode is on `stream`. */
 export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
@@ -55,7 +56,11 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
   async open(): Promise<Pick<ConnectionDetails, 'powerShellVersion'>> {
     const { powerShellVersion } = await this.connection.open();
     // The user can type while this runs. A lost connection is reported through the `close` event.
-    this.runExclusively(() => this.prepareRunspace()).catch(() => undefined);
+    this.runExclusively(async () => {
+      await this.prepareRunspace();
+      const isIdle = this.runExclusively.pendingCount === 0;
+      if (isIdle && this.hasOutputModule) await this.connection.invokeScript(WARM_UP_SCRIPT);
+    }).catch(() => undefined);
     return { powerShellVersion };
   }
 

@@ -47,6 +47,8 @@ function Test-InformationVisible {
 
 function Send-InformationRecord($Record) {
     $data = $Record.MessageData
+    # Invoke-Command and Receive-Job have already written such a record to the host.
+    if ($Record.Tags -contains 'FORWARDED') { return }
     if ($Record.Tags -contains 'PSHOST') {
         $text = if ($data.NoNewLine) { "$data" } else { "$data$([char] 10)" }
         Send-Record "host:$($data.ForegroundColor.value__),$($data.BackgroundColor.value__),$text"

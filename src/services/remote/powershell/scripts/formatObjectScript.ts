@@ -5,10 +5,19 @@ import { BUFFER_WIDTH } from '@/protocols/psrp/clientMessages';
  * holds back survive `throw`, `exit` and Stop.
  */
 export const FORMAT_OBJECT_SCRIPT = String.raw`
-$formatNamespace = 'Microsoft.PowerShell.Commands.Internal.Format'
 # A steppable pipeline keeps the scope that created it. Once a function's scope has ended, the scripts of a format view
 # find no command in it, so the formatter is created in the lasting scope of an empty module.
 $formatterModule = [psmoduleinfo]::new($true)
+$formatter = $null
+# The columns of an open table of custom objects that is sized by its first rows.
+$columnNames = @()
+# The FormatStartData and GroupStartData of an open Format-Table whose columns are sized by its first rows.
+$tableStart = $groupStart = $null
+$isInFormatData = $false
+$consecutiveTextCount = 0
+$typesPrintedAsIs = [System.Collections.Generic.List[type]] @(
+    [string], [int], [long], [uint32], [uint64], [bool], [ipaddress], [version], [timespan]
+)
 
 function Open-Formatter([int] $Width = ${BUFFER_WIDTH}) {
     Close-Formatter
@@ -24,82 +33,110 @@ function Close-Formatter {
     try { Send-Text (Step-Formatter $null) } finally { $script:formatter = $null }
 }
 
+function Reset-Formatter {
+    Close-Formatter
+    $script:columnNames = @()
+    $script:tableStart = $script:groupStart = $null
+    $script:isInFormatData = $false
+}
+
+# Another call to a steppable pipeline that has thrown corrupts the module's scope, or ends the process.
+function Remove-FailedFormatter {
+    $script:formatter = $null
+    Reset-Formatter
+    Send-FormatError
+}
+
+function Send-FormatError {
+    if ($run.HasFormatError) { return }
+    $run.HasFormatError = $true
+    Send-Record 'formatError:'
+}
+
 # Returns the lines that the object releases. $null ends the input.
 function Step-Formatter($InputObject) {
+    if ($null -eq $script:formatter) { return }
     # Colours are forced only here, so that the user's own Out-File and Out-String stay plain.
     $forcesColors = $null -ne $PSStyle -and $PSStyle.OutputRendering -eq 'Host'
     try {
         if ($forcesColors) { $PSStyle.OutputRendering = 'Ansi' }
-        if ($null -eq $InputObject) { , $script:formatter.End() } else { , $script:formatter.Process($InputObject) }
+        $lines = if ($null -eq $InputObject) { $script:formatter.End() } else { $script:formatter.Process($InputObject) }
     }
+    catch { return Remove-FailedFormatter }
     finally {
         if ($forcesColors) { $PSStyle.OutputRendering = 'Host' }
     }
+    # 5.1 pads each row to the whole width.
+    foreach ($line in $lines) { $line.TrimEnd(' ') }
 }
 
-# PowerShell sizes columns by the rows of the first 300 ms, and cuts the longer values of later rows.
-function Test-RowCut($Lines, $Values) {
-    if ($Lines.Count -ne 1 -or $Lines[0].Length -eq 0) { return $false }
-    foreach ($value in $Values) {
-        $isPrintedAsIs = $value -is [string] -or $value -is [int] -or $value -is [long] -or $value -is [enum]
-        if ($isPrintedAsIs -and -not $Lines[0].Contains("$value".Trim())) { return $true }
+function Get-FormatterWidth($FormatStart) {
+    $shape = $FormatStart.shapeInfo
+    # Format-Wide spreads its columns over the whole width.
+    if ($shape.PSTypeNames[0] -like '*.WideViewHeaderInfo') { return 80 }
+    $columns = $shape.tableColumnInfoList
+    if (-not $columns -or $columns[0].width -eq 0 -or $FormatStart.autosizeInfo) { return ${BUFFER_WIDTH} }
+
+    # After a first column of fixed width, the columns without a width share the rest of the line.
+    $flexibleCount = $width = 0
+    foreach ($column in $columns) {
+        if ($column.width -eq 0) { $flexibleCount++ }
+        $width += 1 + $(if ($column.width -eq 0) { 48 } else { $column.width })
     }
-    return $false
+    $leftAlignment = 1
+    if ($columns[-1].width -eq 0 -and $columns[-1].alignment -le $leftAlignment) { $flexibleCount-- }
+    if ($flexibleCount -gt 0) { $width } else { ${BUFFER_WIDTH} }
 }
 
-function Send-Object($InputObject) {
+function Open-ObjectFormatter($InputObject) {
+    Reset-Formatter
+    # Formatting a sequence twice could consume it.
+    $isSequence = $InputObject -is [System.Collections.IEnumerable] -or $InputObject -is [System.Collections.IEnumerator]
+    if ($isSequence -or $InputObject -is [valuetype]) { return Open-Formatter }
+
+    # Out-String does not reveal the columns that it will choose, and the first record of Format-Table does.
+    $formatStart = Microsoft.PowerShell.Utility\Format-Table -InputObject $InputObject |
+        Microsoft.PowerShell.Utility\Select-Object -First 1
+    $columns = $formatStart.shapeInfo.tableColumnInfoList
+    if (-not $columns) { return Open-Formatter }
+    Open-Formatter (Get-FormatterWidth $formatStart)
+    if ($InputObject -is [System.Management.Automation.PSCustomObject] -and $columns[0].width -eq 0) {
+        $script:columnNames = @(foreach ($column in $columns) { if ($column.propertyName) { $column.propertyName } })
+    }
+}
+
+# Returns the lines of a row that did not fit its columns, as the first row of a new table.
+function Restart-Table($Row) {
+    Open-Formatter
+    foreach ($record in $script:tableStart, $script:groupStart, $Row) {
+        if ($null -ne $record) { Step-Formatter $record }
+    }
+}
+
+function Send-TextAfterTable($Text) {
     # A long run of text ends the table above it, so that the rest takes the direct path.
-    $isText = $InputObject -is [string] -or $InputObject -is [int]
-    $run.TextCount = if ($isText) { $run.TextCount + 1 } else { 0 }
-    if ($run.TextCount -gt 100 -and -not $run.IsInFormatData) {
-        Close-Formatter
-        Send-Text $InputObject
-        return
+    $script:consecutiveTextCount++
+    if ($script:consecutiveTextCount -gt 100 -and -not $script:isInFormatData) {
+        Reset-Formatter
+        Send-Text $Text
     }
-
-    $isCustomObject = $InputObject -is [System.Management.Automation.PSCustomObject]
-    $isCustomRow = $isCustomObject -and $null -ne $script:formatter -and $run.FirstColumn
-    # An object with other properties would be an empty row. It starts a new table, and so does a row that is cut.
-    if ($isCustomRow -and $null -eq $InputObject.PSObject.Properties[$run.FirstColumn]) { Close-Formatter }
-    if ($null -eq $script:formatter) {
-        Open-Formatter
-        $hasNoView = $isCustomObject -and $InputObject.PSTypeNames[0] -match '^Selected\.|\.PSCustomObject$'
-        $run.FirstColumn = if ($hasNoView) { @($InputObject.PSObject.Properties.Name)[0] }
-    }
-    $lines = Step-Formatter $InputObject
-    if ($isCustomRow -and (Test-RowCut $lines $InputObject.PSObject.Properties.Value)) {
-        Open-Formatter
-        $lines = Step-Formatter $InputObject
-    }
-    Send-Text $lines
+    else { Send-Text (Step-Formatter $Text) }
 }
 
-# Handles the output of Format-Table and the other Format cmdlets.
-function Send-FormatData($InputObject) {
-    $typeName = $InputObject.GetType().Name
+# Handles the records that Format-Table and the other Format cmdlets write before and after their rows.
+function Send-FormatBoundary($Record) {
+    $typeName = $Record.PSTypeNames[0].Split('.')[-1]
     if ($typeName -eq 'FormatStartData') {
-        $shape = $InputObject.shapeInfo
-        # Format-Wide spreads its columns over the whole width.
-        if ($shape.GetType().Name -eq 'WideViewHeaderInfo') { Open-Formatter 80 } else { Open-Formatter }
-        $run.IsInFormatData = $true
-        $run.FirstColumn = $null
-        $hasFixedWidths = $shape.tableColumnInfoList.width -gt 0
-        $run.FormatStart = if (-not $hasFixedWidths -and -not $InputObject.autosizeInfo) { $InputObject }
+        Reset-Formatter
+        Open-Formatter (Get-FormatterWidth $Record)
+        $script:isInFormatData = $true
+        $columns = $Record.shapeInfo.tableColumnInfoList
+        if ($columns -and -not ($columns.width -gt 0) -and -not $Record.autosizeInfo) { $script:tableStart = $Record }
     }
-    elseif ($typeName -eq 'GroupStartData') { $run.GroupStart = $InputObject }
-    elseif ($null -eq $script:formatter) { Open-Formatter }
+    elseif (-not $script:isInFormatData) { return Send-FormatError }
+    elseif ($typeName -eq 'GroupStartData' -and $null -ne $script:tableStart) { $script:groupStart = $Record }
 
-    $lines = Step-Formatter $InputObject
-    if ($run.FormatStart -and (Test-RowCut $lines $InputObject.formatEntryInfo.formatPropertyFieldList.propertyValue)) {
-        Open-Formatter
-        foreach ($record in $run.FormatStart, $run.GroupStart) { Send-Text (Step-Formatter $record) }
-        $lines = Step-Formatter $InputObject
-    }
-    Send-Text $lines
-    if ($typeName -eq 'FormatEndData') {
-        $run.IsInFormatData = $false
-        $run.FormatStart = $null
-        Close-Formatter
-    }
+    Send-Text (Step-Formatter $Record)
+    if ($typeName -eq 'FormatEndData') { Reset-Formatter }
 }
 `;

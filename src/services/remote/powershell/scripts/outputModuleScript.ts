@@ -1,8 +1,9 @@
-import { MAX_RETAINED_OBJECTS, MAX_RETAINED_RESULTS } from '@/constants/limits';
+import { MAX_RETAINED_RESULTS } from '@/constants/limits';
 
 import { BATCH_WORKER_SCRIPT } from './batchWorkerScript';
 import { DESCRIBE_RECORD_SCRIPT } from './describeRecordScript';
 import { FORMAT_OBJECT_SCRIPT } from './formatObjectScript';
+import { FORMAT_ROW_SCRIPT } from './formatRowScript';
 
 /**
  * The body of an anonymous module that does the work of Out-Default: it formats every stream of a command and writes
@@ -16,7 +17,6 @@ $PSDefaultParameterValues = @{}
 
 $retainedResults = [System.Collections.Generic.List[object]]::new()
 $run = $null
-$formatter = $null
 $queue = $null
 $lastSucceeded = $true
 
@@ -35,10 +35,11 @@ function Send-Text([string[]] $Lines) {
             $Host.UI.WriteLine($text)
             return
         }
-        $script:queue = [System.Collections.Concurrent.BlockingCollection[string]]::new(2048)
+        $newQueue = [System.Collections.Concurrent.BlockingCollection[string]]::new(2048)
         $run.Worker = [powershell]::Create([initialsessionstate]::CreateDefault2())
-        $null = $run.Worker.AddScript($batchWorkerScript).AddArgument($script:queue).AddArgument($Host.UI)
-        $run.WorkerResult = $run.Worker.BeginInvoke()
+        $null = $run.Worker.AddScript($batchWorkerScript).AddArgument($newQueue).AddArgument($Host.UI)
+        # Stop takes effect between statements, and must not leave a queue without its worker.
+        $script:queue, $run.WorkerResult = $newQueue, $run.Worker.BeginInvoke()
     }
     $script:queue.Add($text)
     # Stop has to wait for whatever is queued. The capacity bounds short lines, and this count bounds long ones.
@@ -72,6 +73,7 @@ function Start-Run([string] $RunId, [int] $ResultId) {
         # A transcript logs the parameters of the pipeline, so the tag differs from all of them.
         Tag = "<$RunId>"
         ResultId = $ResultId
+        ObjectCount = 0
         Objects = [System.Collections.Generic.List[psobject]]::new()
         EarlierErrors = $global:Error.ToArray()
     }
@@ -80,8 +82,8 @@ function Start-Run([string] $RunId, [int] $ResultId) {
 }
 
 function Stop-Run([bool] $Succeeded) {
-    Close-Formatter
-    if ($run.ObjectCount -gt 0) {
+    Reset-Formatter
+    if ($run.ObjectCount -gt 0 -and $run.ResultId -gt 0) {
         $retainedResults.Add(@{ ResultId = $run.ResultId; Objects = $run.Objects })
         if ($retainedResults.Count -gt ${MAX_RETAINED_RESULTS}) { $retainedResults.RemoveAt(0) }
     }
@@ -111,24 +113,24 @@ function global:Out-Poshdeck {
         if ($RestoresStatus -and -not $lastSucceeded) { Write-Error 'status' -ErrorAction Ignore }
     }
     process {
-        if (($_ -is [string] -or $_ -is [int]) -and $null -eq $script:formatter) {
+        if ($_ -is [string] -or $_ -is [int]) {
+            if ($null -ne $script:formatter) { Send-TextAfterTable $_ }
             # Bulk output is mostly short lines, which skip the cost of a function call.
-            if ($null -ne $script:queue -and $_.Length -le 256 -and -not $isTranscribing) { $script:queue.Add($_) }
+            elseif ($null -ne $script:queue -and $_.Length -le 256 -and -not $isTranscribing) { $script:queue.Add($_) }
             else { Send-Text $_ }
+            return
         }
-        elseif ($_ -is [System.Management.Automation.ErrorRecord]) { Send-ErrorRecord $_ }
-        elseif ($_ -is [System.Management.Automation.InformationRecord]) { Send-InformationRecord $_ }
-        elseif ($_ -is [System.Management.Automation.WarningRecord]) { Send-Record "warning:$($_.Message)" }
-        elseif ($_ -is [System.Management.Automation.VerboseRecord]) { Send-Record "verbose:$($_.Message)" }
-        elseif ($_ -is [System.Management.Automation.DebugRecord]) { Send-Record "debug:$($_.Message)" }
-        elseif ($_ -is [string] -or $_ -is [valuetype]) { Send-Object $_ }
-        elseif ($null -eq $_) { return }
-        elseif ($_.PSObject.BaseObject.GetType().Namespace -eq $formatNamespace) { Send-FormatData $_ }
-        else {
-            $run.ObjectCount++
-            if ($run.ObjectCount -le ${MAX_RETAINED_OBJECTS}) { $run.Objects.Add($_) }
-            Send-Object $_
-        }
+        if ($null -eq $_) { return }
+        if ($_ -is [System.Management.Automation.ErrorRecord]) { return Send-ErrorRecord $_ }
+        if ($_ -is [System.Management.Automation.InformationRecord]) { return Send-InformationRecord $_ }
+        if ($_ -is [System.Management.Automation.WarningRecord]) { return Send-Record "warning:$($_.Message)" }
+        if ($_ -is [System.Management.Automation.VerboseRecord]) { return Send-Record "verbose:$($_.Message)" }
+        if ($_ -is [System.Management.Automation.DebugRecord]) { return Send-Record "debug:$($_.Message)" }
+        # Format data from Invoke-Command is deserialized, so only its type name identifies it.
+        $typeName = [string] $_.PSObject.TypeNames[0]
+        $isFormatEntry = $typeName.Contains('.Internal.Format.FormatEntryData')
+        if (-not $isFormatEntry -and $typeName.Contains('.Internal.Format.')) { return Send-FormatBoundary $_ }
+        ${FORMAT_ROW_SCRIPT}
     }
     end { Stop-Run $? }
 }
@@ -160,9 +162,6 @@ function global:Get-PoshdeckResult([int] $ResultId) {
 function global:Clear-Host {
     if ($null -ne $run) { Send-Record 'clear:' }
 }
-
-# Compiles the formatting code while the user is still typing the first command.
-$null = [datetime]::Now | Microsoft.PowerShell.Utility\Out-String
 
 Export-ModuleMember
 `;
