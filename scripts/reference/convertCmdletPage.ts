@@ -1,29 +1,21 @@
 import type { Token } from 'markdown-it';
 
-import { ALL_PARAMETER_SETS, type ParameterSet } from '@/powershell/CommandMetadata';
+import { ALL_PARAMETER_SETS } from '@/powershell/CommandMetadata';
 import {
   createCommandMetadata,
   createParametersSection,
   createSyntaxSection,
   formatExampleTitle,
-  type ParameterHelp,
 } from '@/services/reference/page/commandSections';
 import { extractText } from '@/services/reference/page/html';
 import { listLinks, renderMarkdown, splitSections } from '@/services/reference/page/MarkdownDocument';
 import { renderSubsection, type PageSection, type TopicContent } from '@/services/reference/page/renderTopic';
 
-import { parseParameterBlock, type ParameterFacts } from './parseParameterBlock';
-import { parseSyntaxBlock, type SyntaxParameter } from './parseSyntaxBlock';
+import { createParameterSets, type DocumentedParameter, type SyntaxBlock } from './createParameterSets';
+import { parseParameterBlock } from './parseParameterBlock';
+import { parseSyntaxBlock } from './parseSyntaxBlock';
 
 export type PageContent = Pick<TopicContent, 'synopsis' | 'sections' | 'links' | 'command'>;
-
-type DocumentedParameter = ParameterHelp & ParameterFacts;
-
-interface SyntaxBlock {
-  title: string;
-  text: string;
-  parameters: SyntaxParameter[];
-}
 
 export function convertCmdletPage(name: string, tokens: Token[]): PageContent {
   const { sections } = splitSections(tokens, ['h2']);
@@ -93,30 +85,6 @@ function readParameters(tokens: Token[]): { parameters: DocumentedParameter[]; o
     }
   }
   return { parameters, otherHtml };
-}
-
-/** The syntax blocks decide membership. A provider's parameters, as `Get-ChildItem -File`, are in none, and join every set. */
-function createParameterSets(
-  blocks: SyntaxBlock[],
-  parametersByName: Map<string, DocumentedParameter>,
-): ParameterSet[] {
-  const defaultBlock = blocks.length === 1 ? blocks[0] : blocks.find(({ title }) => /\(default\)/i.test(title));
-  const listedNames = new Set(blocks.flatMap(({ parameters }) => parameters.map(({ name }) => name.toLowerCase())));
-  const unlistedParameters = [...parametersByName.keys()]
-    .filter((name) => !listedNames.has(name))
-    .map((name) => ({ name, isMandatory: false, isPositional: false }));
-  return blocks.map((block) => {
-    const members = [...block.parameters, ...unlistedParameters].map(({ name, isMandatory, isPositional }, index) => {
-      const parameter = parametersByName.get(name.toLowerCase());
-      const position = isPositional ? (parameter?.position ?? index) : undefined;
-      return { name: parameter?.name ?? name, isMandatory, position };
-    });
-    return {
-      name: block.title.replace(/ ?\(default\)/i, ''),
-      isDefault: block === defaultBlock,
-      parameters: [...new Map(members.map((member) => [member.name, member])).values()],
-    };
-  });
 }
 
 function createExamplesSection(tokens: Token[]): PageSection {

@@ -9,6 +9,8 @@ import {
 
 export interface ParameterFacts extends Omit<ParameterHelp, 'name' | 'descriptionHtml'> {
   position?: number;
+  /** The parameter sets in which it is mandatory. */
+  requiredSets?: string[] | 'all';
 }
 
 const platyPs1Schema = z.object({
@@ -18,7 +20,7 @@ const platyPs1Schema = z.object({
   Aliases: z.array(z.string()),
   AcceptedValues: z.array(z.string()).default([]),
   ParameterSets: z.array(
-    z.object({ Position: z.string(), ValueFromPipeline: z.string(), ValueFromPipelineByPropertyName: z.string() }),
+    z.object({ Name: z.string(), IsRequired: z.string(), Position: z.string(), ValueFromPipeline: z.string(), ValueFromPipelineByPropertyName: z.string() }),
   ),
 });
 
@@ -42,12 +44,14 @@ function parsePlatyPs0Block(block: string): ParameterFacts {
     pipelineInput: describePipelineInput(getField('Accept pipeline input')),
     acceptsWildcards: getField('Accept wildcard characters') === 'True',
     position: parsePosition(getField('Position')),
+    requiredSets: parseRequiredSets(getField('Required')),
   };
 }
 
 function parsePlatyPs1Block(block: string): ParameterFacts {
   const fields = platyPs1Schema.parse(parseYaml(block, { schema: 'failsafe' }));
   const [firstSet] = fields.ParameterSets;
+  const requiredSets = fields.ParameterSets.filter((set) => set.IsRequired === 'true').map((set) => set.Name);
   return {
     typeName: fields.Type,
     aliases: fields.Aliases,
@@ -58,7 +62,13 @@ function parsePlatyPs1Block(block: string): ParameterFacts {
     ),
     acceptsWildcards: fields.SupportsWildcards === 'true',
     position: parsePosition(firstSet?.Position ?? ''),
+    requiredSets: requiredSets.includes('(All)') ? 'all' : requiredSets,
   };
+}
+
+/** Reads `True`, `False` and `True (A, B), False (C)`. */
+function parseRequiredSets(value: string): ParameterFacts['requiredSets'] {
+  return value === 'True' ? 'all' : /True \(([^)]+)\)/.exec(value)?.[1]?.split(', ');
 }
 
 function parsePosition(value: string): number | undefined {
