@@ -25,6 +25,7 @@ const topicSetSchema = z.object({ id: z.uuid(), topicCount: z.int().nonnegative(
 const standardReferenceSchema = z.object({
   version: z.string(),
   downloadedAt: z.iso.datetime(),
+  etag: z.string().optional(),
   topicSet: topicSetSchema,
 });
 

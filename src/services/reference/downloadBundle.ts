@@ -25,17 +25,24 @@ const TRANSFER_MESSAGES: Record<HttpTransferError['kind'], string> = {
   tooLarge: `The reference is larger than ${formatByteCount(MAX_REFERENCE_BUNDLE_BYTES)}, the limit for this app.`,
 };
 
+interface BundleRequest extends Required<Pick<HttpRequest, 'url' | 'signal' | 'onProgress'>> {
+  /** The ETag of the copy on this phone. */
+  currentEtag?: string;
+}
+
+/** Resolves to `null` when the server's bundle still has `currentEtag`. */
 export async function downloadBundle(
   fetchResource: typeof fetch,
-  { url, signal, onProgress }: Required<Pick<HttpRequest, 'url' | 'signal' | 'onProgress'>>,
-): Promise<Uint8Array> {
+  { url, signal, onProgress, currentEtag }: BundleRequest,
+): Promise<{ bytes: Uint8Array; etag?: string } | null> {
   const controller = new AbortController();
   const abortTransfer = (): void => controller.abort();
   signal.addEventListener('abort', abortTransfer);
   let stallTimer = setTimeout(abortTransfer, REFERENCE_STALL_TIMEOUT_MS);
   try {
-    const { status, bytes } = await sendHttpRequest(fetchResource, {
+    const { status, headers, bytes } = await sendHttpRequest(fetchResource, {
       url,
+      headers: currentEtag ? { 'If-None-Match': currentEtag } : undefined,
       maxResponseBytes: MAX_REFERENCE_BUNDLE_BYTES,
       timeoutMs: REFERENCE_DOWNLOAD_TIMEOUT_MS,
       signal: controller.signal,
@@ -45,9 +52,10 @@ export async function downloadBundle(
         onProgress(receivedByteCount, totalByteCount);
       },
     });
+    if (status === 304 && currentEtag) return null;
     if (status !== 200)
       throw new UserFacingError(`The download server answered with error ${status}. Try again later.`);
-    return bytes;
+    return { bytes, etag: headers.get('ETag') ?? undefined };
   } catch (cause) {
     throw cause instanceof HttpTransferError ? new UserFacingError(TRANSFER_MESSAGES[cause.kind], { cause }) : cause;
   } finally {

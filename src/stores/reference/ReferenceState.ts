@@ -12,6 +12,7 @@ export interface ReferenceMeta {
   /** Present while a downloaded reference is usable, including during an update and after a failed one. */
   version?: string;
   downloadedAt?: string;
+  etag?: string;
   cacheBuiltAt?: string;
   state: 'absent' | 'downloading' | 'ready' | 'rebuilding' | 'failed';
 }
@@ -22,9 +23,11 @@ export interface Progress {
   fraction?: number;
 }
 
+export type DownloadResult = 'saved' | 'unchanged' | 'unfinished';
+
 export interface DownloadActions {
-  /** Never rejects: a failure is in `downloadError`. */
-  downloadReference: () => Promise<void>;
+  /** Never rejects: a failure is in `downloadError`. A repair downloads the bundle even when it is unchanged. */
+  downloadReference: (options?: { isRepair?: boolean }) => Promise<DownloadResult>;
   cancelDownload: () => void;
   /** Keeps custom topics and bookmarks. */
   removeReference: () => Promise<void>;

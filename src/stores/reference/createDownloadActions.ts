@@ -3,7 +3,7 @@ import { formatByteCount } from '@/utils/formatByteCount';
 import { getUserMessage, UserFacingError } from '@/utils/UserFacingError';
 import { yieldToEventLoop } from '@/utils/yieldToEventLoop';
 
-import type { DownloadActions, ReferenceContext } from './ReferenceState';
+import type { DownloadActions, DownloadResult, ReferenceContext } from './ReferenceState';
 
 /** The share of the progress bar that the transfer fills. Saving fills the rest. */
 const TRANSFER_SHARE = 0.8;
@@ -13,20 +13,26 @@ export function createDownloadActions(context: ReferenceContext): DownloadAction
   let activeController: AbortController | null = null;
 
   return {
-    downloadReference: async () => {
-      if (activeController) return;
+    downloadReference: async ({ isRepair = false } = {}) => {
+      if (activeController) return 'unfinished';
       const controller = new AbortController();
       activeController = controller;
       setState({ downloadProgress: { label: 'Connecting' }, downloadError: null });
       let downloadError: string | null = null;
+      let result: DownloadResult = 'unfinished';
       try {
-        await replaceReference(context, controller.signal);
+        result = await replaceReference(
+          context,
+          controller.signal,
+          isRepair ? undefined : context.getState().meta.etag,
+        );
       } catch (error) {
         downloadError = getUserMessage(error, 'The reference could not be downloaded. Try again.');
       }
-      if (controller.signal.aborted) return;
+      if (controller.signal.aborted) return 'unfinished';
       activeController = null;
       setState({ downloadProgress: null, downloadError });
+      return result;
     },
 
     cancelDownload: () => {
@@ -42,7 +48,11 @@ export function createDownloadActions(context: ReferenceContext): DownloadAction
   };
 }
 
-async function replaceReference(context: ReferenceContext, signal: AbortSignal): Promise<void> {
+async function replaceReference(
+  context: ReferenceContext,
+  signal: AbortSignal,
+  currentEtag: string | undefined,
+): Promise<DownloadResult> {
   const { services, repository, getState, setState, changeTopics } = context;
   const url = services.configuration.referenceBundleUrl;
   if (!url) throw new UserFacingError('This build of the app has no address for the reference. Ask whoever built it.');
@@ -56,9 +66,10 @@ async function replaceReference(context: ReferenceContext, signal: AbortSignal):
     }
   }
 
-  const bytes = await downloadBundle(services.fetch, {
+  const download = await downloadBundle(services.fetch, {
     url,
     signal,
+    currentEtag,
     onProgress: (receivedByteCount, totalByteCount) => {
       const received = formatByteCount(receivedByteCount);
       if (!totalByteCount) reportProgress(`Downloaded ${received}`);
@@ -69,9 +80,10 @@ async function replaceReference(context: ReferenceContext, signal: AbortSignal):
         );
     },
   });
+  if (!download) return 'unchanged';
   reportProgress('Checking the download', TRANSFER_SHARE);
   await yieldToEventLoop();
-  const { version, topics } = await parseBundle(bytes);
+  const { version, topics } = await parseBundle(download.bytes);
   await changeTopics(async () => {
     // Frees what an interrupted download left, before as much storage is needed again.
     await repository.deleteUnownedTopicSets();
@@ -79,6 +91,12 @@ async function replaceReference(context: ReferenceContext, signal: AbortSignal):
       reportProgress('Saving to this phone', TRANSFER_SHARE + (1 - TRANSFER_SHARE) * fraction);
     const topicSet = await repository.writeTopicSet(topics, reportSaving);
     reportSaving(1);
-    await repository.writeStandardReference({ version, downloadedAt: new Date().toISOString(), topicSet });
+    await repository.writeStandardReference({
+      version,
+      downloadedAt: new Date().toISOString(),
+      etag: download.etag,
+      topicSet,
+    });
   });
+  return 'saved';
 }

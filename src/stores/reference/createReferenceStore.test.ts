@@ -2,7 +2,12 @@ import { MAX_HELP_FILE_BYTES, MAX_REFERENCE_BUNDLE_BYTES, REFERENCE_STALL_TIMEOU
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { createReadableFile, type TestServices } from '@test/support/createTestServices';
 import { createMaml, createMamlCommand, MALFORMED_MAML, WIDGET_MAML } from '@test/support/reference/createMaml';
-import { createServicesWithBundle, loadSampleTopics, serveBundleText } from '@test/support/reference/sampleBundle';
+import {
+  createServicesWithBundle,
+  loadSampleTopics,
+  serveBundleText,
+  serveBundleWithEtag,
+} from '@test/support/reference/sampleBundle';
 
 import { createReferenceStore } from './createReferenceStore';
 
@@ -46,6 +51,45 @@ function damageRecord(services: TestServices, keySuffix: string) {
 }
 
 afterEach(() => jest.useRealTimers());
+
+describe('updating from a host that sends an ETag', () => {
+  async function createServicesWithEtag() {
+    const { services, getState } = await createStore({ isDownloaded: false });
+    serveBundleWithEtag(services, JSON.stringify(await loadSampleTopics()), '"1"');
+    await getState().downloadReference();
+    return services;
+  }
+
+  it('transfers nothing when the bundle is unchanged', async () => {
+    const store = await launchStore(await createServicesWithEtag());
+
+    expect(await store.getState().downloadReference()).toBe('unchanged');
+  });
+
+  it('saves a changed bundle', async () => {
+    const services = await createServicesWithEtag();
+    const store = await launchStore(services);
+    serveBundleWithEtag(services, await createNewerBundleText(), '"2"');
+
+    await store.getState().downloadReference();
+
+    expect(store.getState().meta.version).toBe('newer');
+  });
+
+  it('saves an unchanged bundle for a repair', async () => {
+    const store = await launchStore(await createServicesWithEtag());
+
+    expect(await store.getState().downloadReference({ isRepair: true })).toBe('saved');
+  });
+
+  it('saves an unchanged bundle when the index is damaged', async () => {
+    const services = await createServicesWithEtag();
+    damageRecord(services, ':index:0');
+    const store = await launchStore(services);
+
+    expect(await store.getState().downloadReference()).toBe('saved');
+  });
+});
 
 describe('downloading', () => {
   it('goes from absent through downloading to ready', async () => {

@@ -16,7 +16,13 @@ export async function readStoredIndex(repository: ReferenceRepository): Promise<
   const customIndexes = await Promise.all(files.map((file) => readCustomIndex(repository, file)));
   return {
     ...createTopicIndex([...(standard?.entries ?? []), ...customIndexes.flatMap(({ entries }) => entries)]),
-    meta: { state: 'absent', version: standard?.version, downloadedAt: standard?.downloadedAt, cacheBuiltAt },
+    meta: {
+      state: 'absent',
+      version: standard?.version,
+      downloadedAt: standard?.downloadedAt,
+      etag: standard?.etag,
+      cacheBuiltAt,
+    },
     customFiles: customIndexes.map(({ file }) => file),
     ...(standard === null && { downloadError: 'The saved reference is damaged. Download it again.' }),
   };
@@ -25,7 +31,7 @@ export async function readStoredIndex(repository: ReferenceRepository): Promise<
 /** Resolves to `null` when the index is damaged. */
 async function readStandardIndex(
   repository: ReferenceRepository,
-): Promise<{ entries: IndexEntry[]; version?: string; downloadedAt?: string } | null> {
+): Promise<{ entries: IndexEntry[]; version?: string; downloadedAt?: string; etag?: string } | null> {
   try {
     const reference = await repository.readStandardReference();
     return { ...reference, entries: reference ? await repository.readEntries(reference.topicSet) : [] };

@@ -17,6 +17,15 @@ export function serveBundleText(services: TestServices, text: string) {
   services.fetch.mockImplementation(() => Promise.resolve(new Response(bytes, { headers })));
 }
 
+/** Answers as a static host does: with status 304 when the request names `etag`. */
+export function serveBundleWithEtag(services: TestServices, text: string, etag: string) {
+  services.fetch.mockImplementation((_, init) => {
+    const isUnchanged = new Headers(init?.headers).get('If-None-Match') === etag;
+    const body = isUnchanged ? null : new TextEncoder().encode(text);
+    return Promise.resolve(new Response(body, { status: isUnchanged ? 304 : 200, headers: { ETag: etag } }));
+  });
+}
+
 export async function createServicesWithBundle() {
   const services = createTestServices();
   serveBundleText(services, JSON.stringify(await loadSampleTopics()));
