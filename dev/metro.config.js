@@ -6,6 +6,7 @@ const { serveDevConfiguration } = require('./servers/serveDevConfiguration');
 
 const config = getDefaultConfig(path.dirname(require.resolve('./package.json')));
 
+config.resolver.assetExts.push('woff2');
 config.watchFolders = [path.dirname(require.resolve('../package.json'))];
 config.server.enhanceMiddleware = (metroMiddleware) => (request, response, next) =>
   serveDevConfiguration(process.env.POSHDECK_DEV_CONFIGURATION, request, response) ||

@@ -25,6 +25,7 @@ const TRANSFORMED_PACKAGES = [
 module.exports = {
   rootDir: path.dirname(require.resolve('../package.json')),
   moduleNameMapper: {
+    '\\.woff2$': '<rootDir>/test/support/assetStub.ts',
     '^@/(.*)$': '<rootDir>/src/$1',
     '^@dev/(.*)$': '<rootDir>/dev/$1',
     '^@test/(.*)$': '<rootDir>/test/$1',

@@ -1,5 +1,4 @@
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useLayoutEffect, useMemo, useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
@@ -14,7 +13,8 @@ import { Icon } from '../ui/Icon';
 import { ListSectionTitle } from '../ui/ListSectionTitle';
 import { SearchField } from '../ui/SearchField';
 import { Touchable } from '../ui/Touchable';
-import { createRows, createSections, type CmdletSummary } from './cmdletRows';
+import { VirtualList, type VirtualListHandle } from '../ui/VirtualList';
+import { createRows, createSections, type CmdletRow, type CmdletSummary } from './cmdletRows';
 import { ReferenceBanner } from './ReferenceBanner';
 import { ServerCommandsBanner } from './ServerCommandsBanner';
 
@@ -43,18 +43,18 @@ export function CmdletList({ serverId, searchText, onSearchTextChange, onSelect 
     [sections, recentNames, searchTerm, aliasTarget],
   );
 
+  const listRef = useRef<VirtualListHandle<CmdletRow>>(null);
+  useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchTerm]);
+
   return (
     <>
       <SearchField placeholder="Search cmdlets" value={searchText} onChangeText={onSearchTextChange} />
-      <FlashList
-        // A new list starts at its first row.
-        key={searchTerm}
+      <VirtualList
+        ref={listRef}
         data={rows}
         keyExtractor={(row) => row.key}
         getItemType={(row) => row.kind}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListHeaderComponent={
           <View style={styles.banners}>
             {serverId !== undefined && <ServerCommandsBanner serverId={serverId} />}

@@ -15,7 +15,7 @@ interface CmdletSection {
   cmdlets: CmdletSummary[];
 }
 
-type CmdletRow =
+export type CmdletRow =
   { kind: 'title'; key: string; title: string; count: number } | { kind: 'cmdlet'; key: string; cmdlet: CmdletSummary };
 
 /** Returns the documented cmdlets, then the server's other commands. Each name appears once. */

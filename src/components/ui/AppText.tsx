@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { colors, type ColorName } from '@/constants/theme';
 
@@ -11,10 +11,14 @@ interface AppTextProps extends TextProps {
 }
 
 export function AppText({ variant = 'body', color = 'textPrimary', style, ...props }: AppTextProps): ReactElement {
-  return <Text maxFontSizeMultiplier={2} {...props} style={[textStyles[variant], { color: colors[color] }, style]} />;
+  return <Text maxFontSizeMultiplier={2} {...props} style={[textStyles[variant], colorStyles[color], style]} />;
 }
 
 /** A range inside an AppText or an AppTextInput, which inherits the font and the colour. */
 export function TextSpan(props: TextProps): ReactElement {
   return <Text {...props} />;
 }
+
+const colorStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);

@@ -11,13 +11,19 @@ import { useStores } from '@/contexts/AppContext';
 import { useIsOnline } from '@/hooks/useIsOnline';
 
 /** The download's button, or its progress with Cancel, under its error or offline banner. */
-export function DownloadControls(): ReactElement {
-  const { reference } = useStores();
+export function DownloadControls({ isRepair }: { isRepair?: boolean }): ReactElement {
+  const { reference, toast } = useStores();
   const progress = useStore(reference, (state) => state.downloadProgress);
   const errorMessage = useStore(reference, (state) => state.downloadError);
   const isUpdate = useStore(reference, (state) => state.meta.version !== undefined);
   const isOnline = useIsOnline();
   const { downloadReference, cancelDownload } = reference.getState();
+
+  async function startDownload(): Promise<void> {
+    const result = await downloadReference({ isRepair });
+    if (result === 'unchanged') toast.getState().showToast('The reference is up to date');
+    if (result === 'saved' && isUpdate) toast.getState().showToast('Reference updated');
+  }
 
   if (progress) {
     return (
@@ -51,7 +57,7 @@ export function DownloadControls(): ReactElement {
         icon={errorMessage === null ? 'download' : 'refresh'}
         label={errorMessage !== null ? 'Try again' : isUpdate ? 'Update reference' : 'Download reference'}
         isDisabled={!isOnline}
-        onPress={() => void downloadReference()}
+        onPress={() => void startDownload()}
       />
     </View>
   );

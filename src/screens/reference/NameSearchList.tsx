@@ -1,4 +1,3 @@
-import type { FlashListRef } from '@shopify/flash-list';
 import { memo, useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { useStore } from 'zustand';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
+import type { VirtualListHandle } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { useServices, useStores } from '@/contexts/AppContext';
 import type { TopicKind } from '@/services/reference/HelpTopic';
@@ -33,7 +33,7 @@ export const NameSearchList = memo(function NameSearchList(props: NameSearchList
   const { reference } = useStores();
   const entries = useStore(reference, (state) => state.entries[kind]);
   const bookmarkIds = useStore(reference, (state) => state.bookmarkIds);
-  const listRef = useRef<FlashListRef<ListItem>>(null);
+  const listRef = useRef<VirtualListHandle<ListItem>>(null);
   const [scrolledLetter, setScrolledLetter] = useState<string>();
   // The last letters cannot scroll to the top, so a chosen letter stays active until the user scrolls.
   const [chosenLetter, setChosenLetter] = useState<string>();
@@ -45,13 +45,14 @@ export const NameSearchList = memo(function NameSearchList(props: NameSearchList
     () => (searchTerm === '' ? indexedItems : createSectionItems('Matches', filterEntriesByName(entries, searchTerm))),
     [entries, indexedItems, searchTerm],
   );
+  const footerText = searchTerm === '' ? formatCount(entries.length, singular, plural) : 'Only names are searched';
   const footer = useMemo(
     () => (
       <AppText variant="caption" color="textMuted" style={styles.footer}>
-        {searchTerm === '' ? formatCount(entries.length, singular, plural) : 'Only names are searched'}
+        {footerText}
       </AppText>
     ),
-    [entries, searchTerm, singular, plural],
+    [footerText],
   );
 
   useLayoutEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [searchTerm]);

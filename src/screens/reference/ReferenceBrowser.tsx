@@ -3,13 +3,10 @@ import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
-import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { topicEntrySchema, type TopicKind } from '@/services/reference/HelpTopic';
 
-import { NameSearchList } from './NameSearchList';
-import { TextSearchList } from './TextSearchList';
+import { SearchResults } from './SearchResults';
 import { TOPIC_KIND_LABELS } from './topicKinds';
 
 const SEGMENTS = topicEntrySchema.shape.kind.options.map((kind) => ({
@@ -26,10 +23,6 @@ export function ReferenceBrowser(): ReactElement {
   const [kind, setKind] = useState<TopicKind>('cmdlet');
   const [searchText, setSearchText] = useState('');
   const [isSearchingAllText, setIsSearchingAllText] = useState(false);
-  const isSearching = searchText.trim() !== '';
-  const debouncedTerm = useDebouncedValue(searchText.trim(), SEARCH_DEBOUNCE_MS);
-  // Cancel restores the list without waiting for the debounce.
-  const searchTerm = isSearching ? debouncedTerm : '';
   const searchAllText = useCallback(() => setIsSearchingAllText(true), []);
 
   function changeKind(nextKind: TopicKind): void {
@@ -61,17 +54,12 @@ export function ReferenceBrowser(): ReactElement {
           />
         </View>
       </View>
-      {isSearchingAllText ? (
-        <TextSearchList searchTerm={searchTerm} />
-      ) : (
-        <NameSearchList
-          key={kind}
-          kind={kind}
-          searchTerm={searchTerm}
-          isSearching={isSearching}
-          onSearchAllText={searchAllText}
-        />
-      )}
+      <SearchResults
+        kind={kind}
+        searchText={searchText}
+        isSearchingAllText={isSearchingAllText}
+        onSearchAllText={searchAllText}
+      />
     </>
   );
 }

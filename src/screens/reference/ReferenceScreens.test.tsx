@@ -1,13 +1,21 @@
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { createServer } from '@test/support/createServer';
 import { getHtmlViewProps } from '@test/support/RecordingHtmlView';
 import { createDownloadedReferenceOptions, createServicesWithBundle } from '@test/support/reference/sampleBundle';
 import { renderApp } from '@test/support/renderApp';
 
+/** The tab bar and FlashList finish a change in timers, which must run inside `act`. */
+async function actAndRunTimers(action: () => void) {
+  jest.useFakeTimers();
+  action();
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  jest.useRealTimers();
+}
+
 async function openReference(options?: Parameters<typeof renderApp>[0]) {
   const app = await renderApp(options ?? (await createDownloadedReferenceOptions()));
-  fireEvent.press(screen.getByText('Reference'));
+  await actAndRunTimers(() => fireEvent.press(screen.getByText('Reference')));
   await screen.findByRole('heading', { name: 'Reference' });
   return app;
 }
@@ -57,9 +65,11 @@ describe('the list', () => {
   it('steps to the next letter that has entries for a screen reader', async () => {
     await openReference();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
+    await actAndRunTimers(() =>
+      fireEvent(screen.getByRole('slider'), 'accessibilityAction', { nativeEvent: { actionName: 'increment' } }),
+    );
 
-    await waitFor(() => expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'F' }));
+    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: 'F' });
   });
 
   it('offers to search all text when no name matches', async () => {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useStore } from 'zustand';
 
 import { Button } from '@/components/ui/Button';
@@ -10,12 +10,11 @@ import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { useStores } from '@/contexts/AppContext';
 import type { TopicDetailParams } from '@/navigation/routes';
-import type { TopicPage } from '@/services/reference/HelpTopic';
 import { findEntry } from '@/services/reference/topicIndex';
 
 import { DownloadControls } from './DownloadControls';
 import { TOPIC_KIND_LABELS } from './topicKinds';
-import { TopicPageView } from './TopicPageView';
+import { TopicPageLoader } from './TopicPageLoader';
 
 /** Mounted by the Reference tab's stack, and by the root stack for the Console and the editor. */
 export function TopicDetailScreen({ route }: { route: { params: TopicDetailParams } }): ReactElement {
@@ -26,7 +25,6 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
   const isLoaded = useStore(reference, (state) => state.isLoaded);
   const isDownloaded = useStore(reference, (state) => state.meta.version !== undefined);
   const isBookmarked = useStore(reference, (state) => entry !== undefined && state.bookmarkIds.includes(entry.id));
-  const page = useTopicPage(topicId, entry?.setId);
 
   function toggleBookmark(id: string): void {
     const { showError } = toast.getState();
@@ -36,7 +34,7 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
       .catch((error: unknown) => showError(error, 'Could not save the bookmark.'));
   }
 
-  function renderContent(): ReactElement | null {
+  function renderContent(): ReactElement {
     if (!isLoaded) return <LoadingPlaceholder />;
     if (!entry) {
       const nextStep = isDownloaded
@@ -56,22 +54,12 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
         </EmptyState>
       );
     }
-    if (page === 'damaged') {
-      const isCustom = entry.source === 'custom';
-      const nextStep = isCustom ? 'Rebuild the cache under More > Custom help.' : 'Update the reference to repair it.';
-      return (
-        <EmptyState icon="alert-circle-outline" color="error" title="This page is damaged" message={nextStep}>
-          {!isCustom && <DownloadControls />}
-        </EmptyState>
-      );
-    }
-    // One record is read within the screen's transition, so a skeleton would only flash.
-    return page && <TopicPageView page={page} anchor={anchor} />;
+    return <TopicPageLoader entry={entry} anchor={anchor} />;
   }
 
   return (
     <Screen
-      isFullWidth={page !== null}
+      isFullWidth={entry !== undefined}
       header={
         <ScreenHeader
           title={entry?.name ?? 'Reference'}
@@ -97,20 +85,4 @@ export function TopicDetailScreen({ route }: { route: { params: TopicDetailParam
       {renderContent()}
     </Screen>
   );
-}
-
-/** Reads the page again when `setId` changes, which is when a download or a rebuild has replaced it. */
-function useTopicPage(topicId: string, setId: string | undefined): TopicPage | 'damaged' | null {
-  const readTopic = useStore(useStores().reference, (state) => state.readTopic);
-  const [page, setPage] = useState<TopicPage | 'damaged' | null>(null);
-  useEffect(() => {
-    let isCurrent = true;
-    void readTopic(topicId)
-      .catch(() => 'damaged' as const)
-      .then((result) => isCurrent && setPage(result));
-    return () => {
-      isCurrent = false;
-    };
-  }, [readTopic, topicId, setId]);
-  return page;
 }

@@ -1,8 +1,9 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, type ReactElement, type Ref } from 'react';
+import type { FlashListProps } from '@shopify/flash-list';
+import { useCallback, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
+import { VirtualList, type VirtualListHandle } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 
 import type { ListItem } from './createListItems';
@@ -10,19 +11,19 @@ import { INDEX_BAR_WIDTH } from './IndexBar';
 import { TopicRow } from './TopicRow';
 import { useOpenTopic } from './useOpenTopic';
 
-/** FlashList would otherwise keep the previous first row in place when the search changes the items. */
-const NO_POSITION_MAINTENANCE = { disabled: true };
+const SCROLLING_DRAW_DISTANCE = 250;
 
 interface TopicListProps extends Pick<
   FlashListProps<ListItem>,
   'onScroll' | 'onScrollBeginDrag' | 'ListFooterComponent'
 > {
   items: ListItem[];
-  ref?: Ref<FlashListRef<ListItem>>;
+  ref?: Ref<VirtualListHandle<ListItem>>;
 }
 
-export function TopicList({ items, ...props }: TopicListProps): ReactElement {
+export function TopicList({ items, onScroll, ...props }: TopicListProps): ReactElement {
   const openTopic = useOpenTopic();
+  const [hasScrolled, setHasScrolled] = useState(false);
   const renderItem = useCallback(
     ({ item }: { item: ListItem }) =>
       item.type === 'topic' ? (
@@ -36,15 +37,19 @@ export function TopicList({ items, ...props }: TopicListProps): ReactElement {
   );
 
   return (
-    <FlashList
+    <VirtualList
       {...props}
       data={items}
+      // Rows outside the window would double the work of each search, so none is drawn before the first scroll.
+      drawDistance={hasScrolled ? SCROLLING_DRAW_DISTANCE : 0}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event);
+      }}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={getItemType}
-      maintainVisibleContentPosition={NO_POSITION_MAINTENANCE}
       showsVerticalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
     />

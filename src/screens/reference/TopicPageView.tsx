@@ -20,7 +20,7 @@ export function TopicPageView({ page, anchor }: { page: TopicPage; anchor?: stri
   const openTopic = useOpenTopic();
   const copyText = useCopyText();
   const serverPicker = useSheetTarget<string>();
-  const bodyHtml = useMemo(() => createPageBody(page.html), [page.html]);
+  const bodyHtml = useMemo(() => createPageBody(page.html, anchor), [page.html, anchor]);
 
   function followLink(href: string): void {
     const link = parsePageLink(href);
@@ -44,12 +44,14 @@ export function TopicPageView({ page, anchor }: { page: TopicPage; anchor?: stri
   return (
     <>
       <HtmlView title={page.name} bodyHtml={bodyHtml} anchor={anchor} onLinkPress={followLink} />
-      <ServerPickerSheet
-        isVisible={serverPicker.isVisible}
-        title="Use in Console"
-        onClose={serverPicker.close}
-        onSelect={insertInConsole}
-      />
+      {serverPicker.target !== null && (
+        <ServerPickerSheet
+          isVisible={serverPicker.isVisible}
+          title="Use in Console"
+          onClose={serverPicker.close}
+          onSelect={insertInConsole}
+        />
+      )}
     </>
   );
 }

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
 import { TagChip } from '@/components/ui/TagChip';
@@ -17,14 +17,12 @@ interface TopicRowProps {
 export const TopicRow = memo(function TopicRow({ entry, excerpt, onPress }: TopicRowProps): ReactElement {
   return (
     <Touchable onPress={() => onPress(entry.id)} style={styles.row}>
-      <View style={styles.titleRow}>
-        <AppText variant="name" numberOfLines={2} style={styles.name}>
-          {entry.name}
-        </AppText>
-        {entry.source === 'custom' && <TagChip label="Custom" color="warning" preservesCase />}
-        {entry.versionTag !== undefined && <TagChip label={entry.versionTag} color="textSecondary" />}
-      </View>
-      <AppText variant="secondary" color="textSecondary" numberOfLines={excerpt ? 2 : 1}>
+      <AppText variant="name" style={styles.name}>
+        {entry.name}
+      </AppText>
+      {entry.source === 'custom' && <TagChip label="Custom" color="warning" preservesCase />}
+      {entry.versionTag !== undefined && <TagChip label={entry.versionTag} color="textSecondary" />}
+      <AppText variant="secondary" color="textSecondary" numberOfLines={excerpt ? 2 : 1} style={styles.synopsis}>
         {excerpt ?? (entry.synopsis || 'No description')}
       </AppText>
     </Touchable>
@@ -32,7 +30,16 @@ export const TopicRow = memo(function TopicRow({ entry, excerpt, onPress }: Topi
 });
 
 const styles = StyleSheet.create({
-  row: { gap: 2, paddingVertical: 9, borderBottomWidth: 1, borderBottomColor: colors.border },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flexShrink: 1 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: spacing.sm,
+    rowGap: 2,
+    paddingVertical: 9,
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+  },
+  name: { maxWidth: '100%' },
+  synopsis: { width: '100%' },
 });

@@ -1,50 +1,47 @@
-import { Asset } from 'expo-asset';
 import { File } from 'expo-file-system';
-import { useEffect, useMemo, useReducer, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { WebView } from 'react-native-webview';
 
 import { colors } from '@/constants/theme';
 
 import type { HtmlViewProps } from '../HtmlView';
-import { createPageDocument, type PageFont } from '../reference/page/createPageDocument';
-import { PAGE_FONT_ASSETS } from '../reference/page/pageFontAssets';
+import { createPageDocument } from '../reference/page/createPageDocument';
+import { usePageFonts } from '../reference/page/usePageFonts';
 
 /** In-page anchors need a base URL. The `.invalid` domain never resolves, and nothing is requested from it. */
 const PAGE_URL = 'https://reference.invalid/';
-const MAX_RELOAD_COUNT = 3;
+const MAX_CONSECUTIVE_FAILURE_COUNT = 3;
 
-let fontsPromise: Promise<PageFont[]> | undefined;
-
-/** Data URLs let the web view show the fonts without access to files. */
-function loadFonts(): Promise<PageFont[]> {
-  fontsPromise ??= Promise.all(
-    PAGE_FONT_ASSETS.map(async ({ family, weight, assetId }) => {
-      const asset = await Asset.fromModule(assetId).downloadAsync();
-      return { family, weight, url: `data:font/ttf;base64,${await new File(asset.localUri ?? asset.uri).base64()}` };
-    }),
-  );
-  // The page is still readable in the system's fonts.
-  return fontsPromise.catch(() => []);
+function readBase64(uri: string): Promise<string> {
+  return new File(uri).base64();
 }
 
 export function NativeHtmlView({ title, bodyHtml, anchor, onLinkPress }: HtmlViewProps): ReactElement | null {
   const { fontScale } = useWindowDimensions();
-  const [fonts, setFonts] = useState<PageFont[] | null>(null);
-  // The system ends a web view's process under memory pressure, which leaves the view blank.
-  const [reloadCount, reloadPage] = useReducer((count: number) => Math.min(count + 1, MAX_RELOAD_COUNT), 0);
-
-  useEffect(() => void loadFonts().then(setFonts), []);
+  const fonts = usePageFonts(readBase64);
+  const [reloadCount, setReloadCount] = useState(0);
+  const consecutiveFailureCount = useRef(0);
 
   const source = useMemo(
     () =>
       fonts && {
-        html: createPageDocument({ title, bodyHtml, fonts, fontSource: 'data:', fontScale }),
+        html: createPageDocument({ title, bodyHtml, fonts, fontScale }),
         baseUrl: anchor ? `${PAGE_URL}#${encodeURIComponent(anchor)}` : PAGE_URL,
       },
     [title, bodyHtml, anchor, fonts, fontScale],
   );
   if (!source) return null;
+
+  /** The system ends a web view's process under memory pressure, and Android shows an error for a link that it followed. */
+  function reloadPage(): void {
+    consecutiveFailureCount.current += 1;
+    if (consecutiveFailureCount.current <= MAX_CONSECUTIVE_FAILURE_COUNT) setReloadCount((count) => count + 1);
+  }
+
+  function resetFailureCount(): void {
+    consecutiveFailureCount.current = 0;
+  }
 
   function shouldLoadRequest({ url }: { url: string }): boolean {
     const isThisPage = url === 'about:blank' || url.split('#', 1)[0] === PAGE_URL;
@@ -54,7 +51,8 @@ export function NativeHtmlView({ title, bodyHtml, anchor, onLinkPress }: HtmlVie
 
   return (
     <WebView
-      key={reloadCount}
+      // WebKit takes a second load of an address with an anchor for a jump within the old document.
+      key={`${reloadCount}:${fontScale}`}
       testID="html-view"
       source={source}
       // A URL outside this list would go straight to Linking.openURL and bypass shouldLoadRequest.
@@ -68,6 +66,7 @@ export function NativeHtmlView({ title, bodyHtml, anchor, onLinkPress }: HtmlVie
       // The document applies fontScale itself, on both platforms.
       textZoom={100}
       indicatorStyle="white"
+      onLoad={resetFailureCount}
       onError={reloadPage}
       onContentProcessDidTerminate={reloadPage}
       onRenderProcessGone={reloadPage}

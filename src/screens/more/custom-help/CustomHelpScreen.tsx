@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { AppState, Platform, StyleSheet, View } from 'react-native';
@@ -12,6 +11,7 @@ import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
@@ -65,11 +65,10 @@ export function CustomHelpScreen(): ReactElement {
         <EmptyState icon="book-plus-outline" title="No custom help yet" message={INSTRUCTIONS} />
       )}
       {files.length > 0 && (
-        <FlashList
+        <VirtualList
           data={files}
           extraData={isRebuilding}
           keyExtractor={({ id }) => id}
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => (
             <View style={styles.item}>
               <CustomFileCard file={item} isBusy={isRebuilding} onDelete={deletion.open} />
