@@ -52,6 +52,15 @@ it.each(['unreachable', 'timeout', 'busy', 'accessDenied'] as const)(
   },
 );
 
+it('unlinks an account whose token cannot be read', async () => {
+  const { services, getState, account } = await createLinkedAccount();
+  jest.spyOn(services.secretStore, 'getItem').mockRejectedValue(new Error('The keystore cannot decrypt the item'));
+
+  await getState().unlinkAccount(account.id);
+
+  expect(getState().accounts).toEqual([]);
+});
+
 it('renews an expired account in place', async () => {
   const { provider, getState, account, listRoot } = await createLinkedAccount();
   provider.drive.isGrantRevoked = true;

@@ -79,7 +79,8 @@ export function createCloudAccountsStore(
 
       async unlinkAccount(accountId) {
         const provider = findProvider(getAccount(accountId).provider);
-        const refreshToken = await repository.readToken(accountId);
+        // A token that secure storage cannot read must not keep the account listed.
+        const refreshToken = await repository.readToken(accountId).catch(() => null);
         await repository.removeAccount(accountId);
         storesByAccountId.delete(accountId);
         publishAccounts();

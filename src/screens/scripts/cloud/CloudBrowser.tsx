@@ -18,12 +18,12 @@ import type { CloudLocation } from './useCloudLocation';
 interface CloudBrowserProps {
   location: CloudLocation;
   renderFile: RenderFile;
-  /** The open directory is listed again when this changes. */
-  reloadKey?: string;
+  /** The revisions that scripts are linked to. The open directory is listed again when this array changes. */
+  linkedRevisions?: string[];
 }
 
 /** The accounts, then the directories of the chosen one. */
-export function CloudBrowser({ location, renderFile, reloadKey }: CloudBrowserProps): ReactElement {
+export function CloudBrowser({ location, renderFile, linkedRevisions }: CloudBrowserProps): ReactElement {
   const { accounts, account, directory, openDirectory } = location;
   const isOnline = useIsOnline();
   const linking = useAccountLinking();
@@ -35,7 +35,7 @@ export function CloudBrowser({ location, renderFile, reloadKey }: CloudBrowserPr
         account={account}
         directory={directory}
         renderFile={renderFile}
-        reloadKey={reloadKey}
+        linkedRevisions={linkedRevisions}
         onOpenDirectory={(path) => openDirectory(account, path)}
         onOpenParent={location.openParent}
       />

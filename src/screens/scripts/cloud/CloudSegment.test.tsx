@@ -77,6 +77,29 @@ it('shows a file as in sync again after its changes are uploaded', async () => {
   await waitFor(() => expect(screen.getAllByText('On this phone')).toHaveLength(2));
 });
 
+it('does not show its own upload as a change in the cloud before the directory is listed again', async () => {
+  const { drive } = await importAndEditScript();
+  jest.spyOn(drive, 'listPage').mockReturnValue(null);
+
+  await chooseFileAction('Upload my changes');
+
+  await screen.findAllByText(`Uploaded ${NAME} to OneDrive`);
+  expect(screen.queryByText('Changed in cloud')).toBeNull();
+});
+
+it('keeps unsaved edits, which the comparison does not show, when the user keeps the remote version', async () => {
+  const { drive, stores } = await importAndEditScript();
+  await stores.scripts.getState().saveDraft(getScript(stores).id, 'unsaved');
+  await waitFor(() => expect(screen.getByLabelText('Refresh')).toBeEnabled());
+  drive.writeFile(PATH, 'newer');
+
+  await chooseFileAction('Upload my changes');
+  await pressText('Keep remote');
+
+  await screen.findAllByText(`Updated ${NAME} from OneDrive`);
+  expect(await stores.scripts.getState().readDraft(getScript(stores).id)).toMatchObject({ text: 'unsaved' });
+});
+
 it('updates a script from a cloud file that changed', async () => {
   const { drive, stores } = await importScript();
   drive.writeFile(PATH, 'newer');

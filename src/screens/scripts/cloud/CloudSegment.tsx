@@ -2,12 +2,12 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { BackHandler } from 'react-native';
 import { useStore } from 'zustand';
+import { useShallow } from 'zustand/react/shallow';
 
 import { MenuSheet } from '@/components/ui/MenuSheet';
 import { TagChip } from '@/components/ui/TagChip';
 import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import type { CloudAccount } from '@/services/cloud/CloudAccountRepository';
 import type { CloudFile } from '@/services/cloud/CloudStore';
 import { MAX_SCRIPT_FILE_BYTES } from '@/services/scripts/scriptFile';
 import { isRunnableScriptName } from '@/services/scripts/scriptName';
@@ -16,12 +16,14 @@ import { hasChangesNotUploaded } from '@/stores/scriptsStore';
 
 import { CloudBrowser } from './CloudBrowser';
 import { CloudFileCard } from './CloudFileCard';
+import type { FileContext } from './DirectoryView';
 import { useCloudFileActions, type ListedFile } from './useCloudFileActions';
 import { useCloudLocation } from './useCloudLocation';
 
 /** The Cloud segment of the Scripts tab. */
 export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) => void }): ReactElement {
-  const scripts = useStore(useStores().scripts, (state) => state.scripts);
+  const scriptsStore = useStores().scripts;
+  const scripts = useStore(scriptsStore, (state) => state.scripts);
   const location = useCloudLocation();
   const actions = useCloudFileActions(onOpenScript);
   const menuSheet = useSheetTarget<ListedFile>();
@@ -38,8 +40,10 @@ export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) 
     [scripts, accountId],
   );
 
-  // After an upload, the listed revision is older than the linked one and would read as a change in the cloud.
-  const linkedRevisions = [...scriptsByRemotePath.values()].map(({ cloudLink }) => cloudLink?.remoteRevision).join();
+  const linkedRevisions = useStore(
+    scriptsStore,
+    useShallow((state) => state.scripts.flatMap(({ cloudLink }) => cloudLink?.remoteRevision ?? [])),
+  );
 
   useFocusEffect(
     useCallback(() => {
@@ -52,8 +56,12 @@ export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) 
     }, [openParent]),
   );
 
-  function renderFile(file: CloudFile, account: CloudAccount, isAvailable: boolean): ReactElement {
-    const listedFile = { file, account, linkedScript: scriptsByRemotePath.get(file.path.toLowerCase()) };
+  function renderFile(file: CloudFile, { account, isAvailable, knownRevisions = [] }: FileContext): ReactElement {
+    const linkedScript = scriptsByRemotePath.get(file.path.toLowerCase());
+    const linkedRevision = linkedScript?.cloudLink?.remoteRevision ?? file.revision;
+    // A listing that predates the linked revision, as just after an upload, shows an older file, not a newer one.
+    const isChangedInCloud = linkedRevision !== file.revision && knownRevisions.includes(linkedRevision);
+    const listedFile = { file, account, linkedScript, isChangedInCloud };
     const canRun = isAvailable && isRunnableScriptName(file.name) && file.byteCount <= MAX_SCRIPT_FILE_BYTES;
     return (
       <CloudFileCard
@@ -67,7 +75,7 @@ export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) 
 
   return (
     <>
-      <CloudBrowser location={location} renderFile={renderFile} reloadKey={linkedRevisions} />
+      <CloudBrowser location={location} renderFile={renderFile} linkedRevisions={linkedRevisions} />
       {menuSheet.target && (
         <MenuSheet
           isVisible={menuSheet.isVisible}
@@ -81,11 +89,10 @@ export function CloudSegment({ onOpenScript }: { onOpenScript: (script: Script) 
   );
 }
 
-function renderFileChip({ file, linkedScript }: ListedFile): ReactElement | null {
+function renderFileChip({ file, linkedScript, isChangedInCloud }: ListedFile): ReactElement | null {
   if (file.byteCount > MAX_SCRIPT_FILE_BYTES) return <TagChip label="Too large" color="textSecondary" />;
   if (!linkedScript) return null;
-  if (linkedScript.cloudLink?.remoteRevision !== file.revision)
-    return <TagChip label="Changed in cloud" color="warning" />;
+  if (isChangedInCloud) return <TagChip label="Changed in cloud" color="warning" />;
   if (hasChangesNotUploaded(linkedScript)) return <TagChip label="Not uploaded" color="warning" />;
   return <TagChip label="On this phone" color="success" />;
 }

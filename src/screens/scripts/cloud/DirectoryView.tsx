@@ -21,28 +21,36 @@ import { formatCount } from '@/utils/formatCount';
 
 import { ListingBanner } from './ListingBanner';
 import { LocationBar } from './LocationBar';
-import { useDirectoryListing } from './useDirectoryListing';
+import { useDirectoryListing, type DirectoryListing } from './useDirectoryListing';
 
 const MIN_SEARCHABLE_ENTRY_COUNT = 12;
 
-/** `isAvailable` is false while the phone is offline or the account is expired. */
-export type RenderFile = (file: CloudFile, account: CloudAccount, isAvailable: boolean) => ReactElement;
+export interface FileContext extends Pick<DirectoryListing, 'knownRevisions'> {
+  account: CloudAccount;
+  /** False while the phone is offline or the account is expired. */
+  isAvailable: boolean;
+}
+
+export type RenderFile = (file: CloudFile, context: FileContext) => ReactElement;
 
 interface DirectoryViewProps {
   account: CloudAccount;
   directory: string;
   renderFile: RenderFile;
-  reloadKey: string | undefined;
+  linkedRevisions: string[] | undefined;
   onOpenDirectory: (directory: string) => void;
   onOpenParent: (() => void) | undefined;
 }
 
 export function DirectoryView(props: DirectoryViewProps): ReactElement {
-  const { account, directory, renderFile, reloadKey, onOpenDirectory, onOpenParent } = props;
+  const { account, directory, renderFile, linkedRevisions, onOpenDirectory, onOpenParent } = props;
   const isAvailable = useIsOnline() && account.status === 'linked';
   const isFocused = useIsFocused();
-  const listing = useDirectoryListing(account.id, directory, { isEnabled: isAvailable && isFocused, reloadKey });
-  const { status } = listing.state;
+  const listing = useDirectoryListing(account.id, directory, { isEnabled: isAvailable && isFocused, linkedRevisions });
+  const {
+    knownRevisions,
+    state: { status },
+  } = listing;
   const [wasPulled, setWasPulled] = useState(false);
   if (wasPulled && status !== 'loading') setWasPulled(false);
 
@@ -64,7 +72,7 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
   }
 
   function renderEntry(entry: CloudEntry): ReactElement {
-    if (entry.kind === 'file') return renderFile(entry, account, isAvailable);
+    if (entry.kind === 'file') return renderFile(entry, { account, isAvailable, knownRevisions });
     return (
       <ListCard
         title={entry.name}

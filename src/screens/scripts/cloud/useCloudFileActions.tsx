@@ -20,6 +20,8 @@ export interface ListedFile {
   account: CloudAccount;
   /** The script on this phone that is linked to `file`. */
   linkedScript: Script | undefined;
+  /** `file` is newer than the revision that `linkedScript` was last synced with. */
+  isChangedInCloud: boolean;
 }
 
 interface CloudFileActions {
@@ -76,9 +78,9 @@ export function useCloudFileActions(onOpenScript: (script: Script) => void): Clo
       );
   }
 
-  function createLinkedItems(file: CloudFile, script: Script): MenuItem[] {
+  function createLinkedItems({ isChangedInCloud }: ListedFile, script: Script): MenuItem[] {
     const items: MenuItem[] = [];
-    if (script.cloudLink?.remoteRevision !== file.revision) {
+    if (isChangedInCloud) {
       items.push({
         label: 'Compare and update',
         description: 'See what changed, then choose a version',
@@ -119,7 +121,7 @@ export function useCloudFileActions(onOpenScript: (script: Script) => void): Clo
       onPress: () => runFile(listedFile),
     };
     return [
-      ...(linkedScript ? createLinkedItems(file, linkedScript) : [importItem]),
+      ...(linkedScript ? createLinkedItems(listedFile, linkedScript) : [importItem]),
       ...(isRunnableScriptName(file.name) ? [runItem] : []),
     ];
   }

@@ -11,30 +11,40 @@ type ListingOutcome = { status: 'ready' | 'cancelled' } | { status: 'failed'; me
 export interface DirectoryListing {
   /** Grows page by page on the first load. A reload keeps the previous entries until it is complete. */
   entries: CloudEntry[];
+  /** The `linkedRevisions` at the time when `entries` were requested. */
+  knownRevisions: string[] | undefined;
   state: ListingOutcome | { status: 'loading' | 'paused' };
   reload: () => void;
   cancel: () => void;
 }
 
-/** Lists again when `isEnabled` becomes true or `reloadKey` changes. The caller remounts for another directory. */
+/** Lists again when `isEnabled` becomes true or `linkedRevisions` changes. Remount it for another directory. */
 export function useDirectoryListing(
   accountId: string,
   directory: string,
-  { isEnabled, reloadKey }: { isEnabled: boolean; reloadKey: string | undefined },
+  { isEnabled, linkedRevisions }: { isEnabled: boolean; linkedRevisions: string[] | undefined },
 ): DirectoryListing {
   const { cloudAccounts } = useStores();
   const [reloadCount, setReloadCount] = useState(0);
-  const [content, setContent] = useState({ entries: [] as CloudEntry[], isComplete: false });
+  const [content, setContent] = useState({
+    entries: [] as CloudEntry[],
+    knownRevisions: linkedRevisions,
+    isComplete: false,
+  });
   const [result, setResult] = useState<{ request: object; outcome: ListingOutcome } | null>(null);
   const controllerRef = useRef<AbortController | null>(null);
-  const request = useMemo(() => (isEnabled ? { reloadCount, reloadKey } : null), [isEnabled, reloadCount, reloadKey]);
+  const request = useMemo(
+    () => (isEnabled ? { reloadCount, linkedRevisions } : null),
+    [isEnabled, reloadCount, linkedRevisions],
+  );
 
   useEffect(() => {
     if (!request) return;
     const controller = new AbortController();
     controllerRef.current = controller;
+    const knownRevisions = request.linkedRevisions;
     const onPartialResult = (entries: CloudEntry[]): void =>
-      setContent((previous) => (previous.isComplete ? previous : { entries, isComplete: false }));
+      setContent((previous) => (previous.isComplete ? previous : { entries, knownRevisions, isComplete: false }));
 
     cloudAccounts
       .getState()
@@ -43,7 +53,7 @@ export function useDirectoryListing(
       )
       .then(
         (entries) => {
-          setContent({ entries, isComplete: true });
+          setContent({ entries, knownRevisions, isComplete: true });
           setResult({ request, outcome: { status: 'ready' } });
         },
         (error: unknown) => {
@@ -55,6 +65,7 @@ export function useDirectoryListing(
 
   return {
     entries: content.entries,
+    knownRevisions: content.knownRevisions,
     state: result?.request === request ? result.outcome : { status: request ? 'loading' : 'paused' },
     reload: () => setReloadCount((count) => count + 1),
     cancel: () => controllerRef.current?.abort(),
