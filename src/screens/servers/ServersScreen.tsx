@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { Button } from '@/components/ui/Button';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { MenuSheet, type MenuItem } from '@/components/ui/MenuSheet';
@@ -14,7 +15,6 @@ import { UnreadableRecordsBanner } from '@/components/UnreadableRecordsBanner';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
-import { describeFailure } from '@/services/remote/describeFailure';
 import { filterServers } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
@@ -118,9 +118,7 @@ export function ServersScreen(): ReactElement {
       footer={selection.isActive && <RunLauncher servers={selection.selectedServers} onStarted={selection.end} />}
     >
       <View style={styles.controls}>
-        {!isOnline && (
-          <StatusBanner tone="warning" icon="wifi-off" title={describeFailure({ kind: 'offline' }).title} />
-        )}
+        {!isOnline && <OfflineBanner />}
         <UnreadableRecordsBanner />
         <RunBanner isSelecting={selection.isActive} />
         {selection.selectedServers.length >= MIN_FAN_OUT_HINT_SERVERS && (
