@@ -18,6 +18,8 @@ export interface MockGatewayOptions {
   redirectUrl?: string;
   /** Where the sign-in form posts, instead of to its own URL. */
   formActionUrl?: string;
+  /** Where a submitted form is redirected with status 307, which repeats its body. */
+  formRedirectUrl?: string;
   /** Appended to every page. */
   pageSuffix?: string;
 }
@@ -74,6 +76,9 @@ export class MockGateway {
           '.redirect.=1',
         ]);
       case `${pageDirectory}/logon.aspx`:
+        if (request.method === 'POST' && options.formRedirectUrl) {
+          return void response.writeHead(307, { location: options.formRedirectUrl }).end();
+        }
         if (request.method === 'POST') return this.handleSignIn(new URLSearchParams(body), response);
         return this.sendPage(response, renderSignInPage(this.viewState, '', options.formActionUrl));
       case `${pageDirectory}/error.aspx`:

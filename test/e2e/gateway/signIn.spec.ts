@@ -90,6 +90,45 @@ for (const option of ['redirectUrl', 'formActionUrl']) {
   });
 }
 
+test('does not follow a redirect that repeats the form at another origin', async ({
+  mock,
+  startGateway,
+  createClient,
+}) => {
+  const formRedirectUrl = `https://127.0.0.1:${mock.port}/pswa/en-US/logon.aspx`;
+  const client = createClient(await startGateway({ formRedirectUrl }));
+
+  await expect(client.connect()).rejects.toThrow('notAGateway');
+
+  expect(mock.gateway.signInForms).toEqual([]);
+});
+
+test('shows a form that would put the password in a URL instead of submitting it', async ({
+  startGateway,
+  createClient,
+}) => {
+  const client = createClient(await startGateway({ pageSuffix: '<script>document.forms[0].method = "get"</script>' }));
+
+  client.connect().catch(() => {});
+
+  await expect.poll(() => client.browser.presentation).toBe('signIn');
+  await expect((await client.browser.getPage()).getByLabel('Password')).toHaveValue('');
+  expect((await client.browser.getPage()).url()).not.toContain('passwordTextBox');
+});
+
+test('selects the target by computer name when the form has another default', async ({
+  startGateway,
+  createClient,
+}) => {
+  const fieldName = `${FIELD_PREFIX}connectionTypeSelection`;
+  const pageSuffix = `<script>document.getElementsByName('${fieldName}').forEach((field) => (field.value = 'uri'))</script>`;
+  const mock = await startGateway({ pageSuffix });
+
+  await createClient(mock).connect();
+
+  expect(mock.gateway.signInForms[0]?.get(fieldName)).toBe('computer-name');
+});
+
 test('reports a wrong path as notAGateway', async ({ client }) => {
   await expect(client.connect({ gatewayPath: '/other' })).rejects.toThrow('notAGateway');
 });

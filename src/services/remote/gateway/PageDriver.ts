@@ -19,7 +19,7 @@ export interface SignInValues {
 interface PageAgent {
   describePage(): void;
   submitSignInForm(values: SignInValues): void;
-  /** Waits for the command field, and submits `line` once. Posts `textFound` when the page shows `expectedText`. */
+  /** Waits for the command field of an idle page, and submits `line` once. Posts `textFound` when the page shows `expectedText`. */
   submitLine(line: string, expectedText: string | null): void;
   /** Abandons a `submitLine` that the page has not accepted. */
   withdrawLine(): void;
@@ -33,7 +33,7 @@ interface PageAgent {
 
 const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('page'), fileName: z.string(), visibleText: z.string(), hasSignInForm: z.boolean() }),
-  z.object({ type: z.literal('foreignForm'), url: z.string() }),
+  z.object({ type: z.literal('foreignForm'), url: z.string().optional() }),
   z.object({ type: z.literal('textFound') }),
   z.object({ type: z.literal('output'), text: z.string() }),
   z.object({ type: z.literal('inserted'), isInserted: z.boolean() }),

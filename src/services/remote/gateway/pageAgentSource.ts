@@ -31,6 +31,8 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
     );
   }
 
+  const findCancelControl = () => findControl(/^cancel$/i);
+
   function findCommandField() {
     const fields = [
       ...document.querySelectorAll('textarea, input[type=text], input:not([type]), [contenteditable=true]'),
@@ -113,6 +115,28 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
 
   let isDescribed = false;
   let submittedLine = null;
+  let hasCancelControlWhenIdle = null;
+
+  // A prompt reuses the command field and would take a line as its answer. The first line meets an idle page.
+  function isPageBusy() {
+    const hasCancelControl = Boolean(findCancelControl());
+    hasCancelControlWhenIdle ??= hasCancelControl;
+    return hasCancelControl && !hasCancelControlWhenIdle;
+  }
+
+  // With the method GET, the password would become part of a URL.
+  function hasSignInForm() {
+    return Object.values(FIELD_NAMES).every(findFormField) && findFormField('ButtonLogOn')?.form?.method === 'post';
+  }
+
+  // Android does not ask the app before it repeats a POST at the target of a redirect with status 307 or 308.
+  function restrictFormsToOrigin() {
+    const policy = { httpEquiv: 'Content-Security-Policy', content: "form-action 'self'" };
+    document.head.append(Object.assign(document.createElement('meta'), policy));
+    document.addEventListener('securitypolicyviolation', ({ effectiveDirective }) => {
+      if (effectiveDirective === 'form-action') postMessage({ type: 'foreignForm' });
+    });
+  }
 
   return {
     describePage() {
@@ -122,7 +146,7 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
         type: 'page',
         fileName: location.pathname.split('/').pop(),
         visibleText: document.body ? document.body.innerText.slice(0, MAX_VISIBLE_TEXT_LENGTH) : '',
-        hasSignInForm: Object.values(FIELD_NAMES).every(findFormField) && findFormField('ButtonLogOn') !== null,
+        hasSignInForm: hasSignInForm(),
       });
     },
 
@@ -133,6 +157,10 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
       for (const [key, name] of Object.entries(FIELD_NAMES)) setFieldText(findFormField(name), values[key]);
       // Without this field the gateway would open its default configuration, which can have other rights.
       if (values.configurationName) setFieldText(findFormField('configurationNameTextBox'), values.configurationName);
+      // With another connection type, the gateway would ignore the computer name.
+      const connectionTypeField = findFormField('connectionTypeSelection');
+      if (connectionTypeField) setFieldText(connectionTypeField, 'computer-name');
+      restrictFormsToOrigin();
       button.click();
     },
 
@@ -141,7 +169,7 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
       waitUntil(() => {
         if (!isSubmitted) {
           const field = findCommandField();
-          if (!field) return false;
+          if (!field || isPageBusy()) return false;
           isSubmitted = true;
           submittedLine = line;
           setFieldText(field, line);
@@ -175,7 +203,6 @@ export const PAGE_AGENT_SOURCE = String.raw`(() => {
     },
 
     cancelCommand() {
-      const findCancelControl = () => findControl(/^cancel$/i);
       const control = findCancelControl();
       if (!control) {
         return pressKey(document.activeElement, { key: 'q', code: 'KeyQ', keyCode: 81, ctrlKey: true });

@@ -11,10 +11,14 @@ const CERTIFICATE_ERROR_PATTERN = /certificate|certpath|\bssl|\btls\b|secure con
 /** A Set-Cookie header joins cookies with commas, which also occur in the `expires` attribute. */
 const COOKIE_PAIR_PATTERN = /(?:^|,)\s*([^=;,\s]+)=([^;,]*)/g;
 
-export function describeRedirect(url: string): SessionFailure {
+/** `url` is absent when the browser blocked a redirect, because it then withholds the target. */
+export function describeRedirect(url = ''): SessionFailure {
+  const origin = getOrigin(url);
   return {
     kind: 'notAGateway',
-    detail: `It redirects to ${getOrigin(url) ?? 'another app'}, which gets no password from this app. Save that address if it is your gateway.`,
+    detail: origin
+      ? `It redirects to ${origin}, which gets no password from this app. Save that address if it is your gateway.`
+      : 'It redirects to another address, which gets no password from this app. Open it in a browser to see which.',
   };
 }
 
