@@ -36,6 +36,32 @@ test('scripts list', async ({ app, page, scripts }) => {
   await captureScreen(page, 'scripts-no-match');
 });
 
+/** Runs in the page. Makes the preview's storage throw, or never answer, for the keys that start with `keyPrefix`. */
+function injectReadFault({ keyPrefix, fault }: { keyPrefix: string; fault: 'loading' | 'error' }): void {
+  const readValue = Reflect.get(IDBObjectStore.prototype, 'get');
+  IDBObjectStore.prototype.get = function (key) {
+    if (typeof key !== 'string' || !key.startsWith(keyPrefix)) return readValue.call(this, key);
+    if (fault === 'error') throw new Error(`Simulated read failure of ${key}`);
+    return {} as IDBRequest;
+  };
+}
+
+for (const fault of ['loading', 'error'] as const) {
+  test(`scripts list, ${fault}`, async ({ page, scripts }) => {
+    await scripts.open();
+    await page.addInitScript(injectReadFault, { keyPrefix: 'script:', fault });
+    await scripts.open({ isSeeded: false });
+    await captureScreen(page, `scripts-${fault}`);
+  });
+
+  test(`editor, ${fault}`, async ({ page, scripts }) => {
+    await scripts.open();
+    await page.evaluate(injectReadFault, { keyPrefix: 'script-text:', fault });
+    await scripts.getCard('Get-LowDisk.ps1').click();
+    await captureScreen(page, `editor-${fault}`);
+  });
+}
+
 test('first script', async ({ app, page, scripts }) => {
   await scripts.open({ isSeeded: false });
   await captureScreen(page, 'scripts-empty');

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -17,6 +16,7 @@ import { ListCard } from '../ui/ListCard';
 import { SearchField } from '../ui/SearchField';
 import { Sheet } from '../ui/Sheet';
 import { useActionAfterClose } from '../ui/useActionAfterClose';
+import { VirtualList } from '../ui/VirtualList';
 
 interface ScriptPickerSheetProps {
   isVisible: boolean;
@@ -44,7 +44,7 @@ export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPicker
       {hasScripts ? (
         <>
           <SearchField placeholder="Search scripts" value={searchText} onChangeText={setSearchText} />
-          <FlashList
+          <VirtualList
             data={filterScripts(scripts, searchText)}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => (
@@ -64,8 +64,6 @@ export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPicker
                 </ListCard>
               </View>
             )}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={<EmptyState icon="magnify" title="No scripts match" message="Try another word." />}
           />
         </>

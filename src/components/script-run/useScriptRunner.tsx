@@ -12,10 +12,8 @@ import { ServerPickerSheet } from '../ServerPickerSheet';
 import { ScriptPickerSheet } from './ScriptPickerSheet';
 import { isRunSheetRequired, ScriptRunSheet } from './ScriptRunSheet';
 
-interface RunSource {
-  name: string;
-  body: string;
-  /** Absent for text that is not a whole script on this phone, such as a selection or a cloud file. */
+interface RunSource extends Omit<ScriptRun, 'parameters'> {
+  /** Absent for text that is not from a script on this phone, such as a cloud file. */
   scriptId?: string;
   onFinished?: (result: CommandResult) => void;
 }
@@ -53,7 +51,7 @@ export function useScriptRunner(): ScriptRunner {
         .getState()
         .readScript(scriptId)
         .then(
-          ({ script, body }) => onLoaded({ scriptId, name: script.name, body }),
+          ({ script, body }) => onLoaded({ scriptId, name: script.name, body, encoding: script.encoding }),
           (error: unknown) => toast.getState().showError(error, 'Could not open the script.'),
         );
     },
@@ -62,11 +60,11 @@ export function useScriptRunner(): ScriptRunner {
   const runSavedScript = useCallback(({ id }: Script) => loadSource(id, startRun), [loadSource, startRun]);
 
   async function runOnServer(source: RunSource, serverId: string, parameters: ScriptRun['parameters']): Promise<void> {
-    const { scriptId, name, body, onFinished } = source;
+    const { scriptId, onFinished, ...script } = source;
     navigation.navigate('Console', { serverId });
-    const outcome = await sessions.getState().runScript(serverId, scriptId, { name, body, parameters });
+    const outcome = await sessions.getState().runScript(serverId, scriptId, { ...script, parameters });
     if (outcome.kind === 'finished') onFinished?.(outcome.result);
-    else toast.getState().showToast(`${name} did not run. ${outcome.message}`, 'warning');
+    else toast.getState().showToast(`${script.name} did not run. ${outcome.message}`, 'warning');
   }
 
   function prepareRun(source: RunSource, serverId: string): void {
@@ -74,9 +72,10 @@ export function useScriptRunner(): ScriptRunner {
     else void runOnServer(source, serverId, {});
   }
 
-  function reopenRun(serverId: string, { id, parameters }: ScriptReference): void {
-    if (id === undefined)
-      return toast.getState().showToast('Only a script saved on this phone can be run again.', 'info');
+  function reopenRun(serverId: string, { id, isSelection, parameters }: ScriptReference): void {
+    const { showToast } = toast.getState();
+    if (id === undefined) return showToast('Only a script saved on this phone can be run again.', 'info');
+    if (isSelection) return showToast('To run a selection again, select it in the editor.', 'info');
     loadSource(id, (source) =>
       runSheet.open({ formKey: createUuid(), source, serverId, initialParameters: parameters }),
     );

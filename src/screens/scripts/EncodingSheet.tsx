@@ -24,6 +24,10 @@ const ENCODING_CHOICES: { value: EncodingName; label: string }[] = [
   { value: 'windows-1257', label: 'Baltic' },
   { value: 'windows-1258', label: 'Vietnamese' },
   { value: 'windows-874', label: 'Thai' },
+  { value: 'shift_jis', label: 'Japanese' },
+  { value: 'gbk', label: 'Chinese (Simplified)' },
+  { value: 'big5', label: 'Chinese (Traditional)' },
+  { value: 'euc-kr', label: 'Korean' },
   { value: 'utf-16le', label: 'UTF-16 LE' },
   { value: 'utf-16be', label: 'UTF-16 BE' },
 ];
@@ -89,7 +93,7 @@ export function EncodingSheet({ isVisible, file, onAnswer, onHidden }: EncodingS
           ))
         ) : (
           <AppText variant="secondary" color="warning">
-            The file cannot be read in this encoding. Try another.
+            The file cannot be read exactly in this encoding. Try another, or save it as UTF-8 first.
           </AppText>
         )}
       </Panel>

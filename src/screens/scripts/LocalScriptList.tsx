@@ -1,5 +1,4 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +8,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { ListSectionTitle } from '@/components/ui/ListSectionTitle';
 import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { SearchField } from '@/components/ui/SearchField';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
@@ -84,7 +84,7 @@ export function LocalScriptList({ onCreate, onImport, ...cardActions }: LocalScr
       {rows.length === 0 ? (
         <EmptyState icon="magnify" title="No scripts match" message="Search looks at names and descriptions." />
       ) : (
-        <FlashList
+        <VirtualList
           // A new search starts at the top.
           key={debouncedText}
           data={rows}
@@ -93,8 +93,6 @@ export function LocalScriptList({ onCreate, onImport, ...cardActions }: LocalScr
           renderItem={({ item }) =>
             'id' in item ? <ScriptCard script={item} now={now} {...cardActions} /> : <ListSectionTitle {...item} />
           }
-          maintainVisibleContentPosition={{ disabled: true }}
-          keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
           contentContainerStyle={styles.content}
         />

@@ -27,7 +27,9 @@ const SEGMENTS = [
 
 export function ScriptsScreen(): ReactElement {
   const navigation = useNavigation();
-  const scriptCount = useStore(useStores().scripts, (state) => state.scripts.length);
+  const { scripts } = useStores();
+  const scriptCount = useStore(scripts, (state) => state.scripts.length);
+  const isLoaded = useStore(scripts, (state) => state.loadStatus === 'ready');
   const [segment, setSegment] = useState<'local' | 'cloud'>('local');
   const [isCreating, setIsCreating] = useState(false);
   const menuSheet = useSheetTarget<Script>();
@@ -50,7 +52,7 @@ export function ScriptsScreen(): ReactElement {
       header={
         <ScreenHeader
           title="Scripts"
-          subtitle={`${scriptCount === 0 ? 'None' : scriptCount.toLocaleString('en-US')} on this phone`}
+          subtitle={isLoaded && `${scriptCount === 0 ? 'None' : scriptCount.toLocaleString('en-US')} on this phone`}
           leading={
             <IconButton icon="cloud-download-outline" label="Import from cloud" onPress={() => setSegment('cloud')} />
           }

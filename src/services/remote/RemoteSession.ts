@@ -2,6 +2,7 @@ import type { CommandArgument } from '@/powershell/CommandArgument';
 
 import type { EventEmitter } from 'eventemitter3';
 
+import type { ScriptEncoding } from '../storage/scriptSchema';
 import type { Server, StartMethod, TrustedHostKey } from '../storage/serverSchema';
 import type { SessionFailure } from './SessionFailure';
 import type { SessionPrompt } from './SessionPrompt';
@@ -45,6 +46,10 @@ export interface ScriptRun {
   body: string;
   /** Keyed by parameter name, without the dash. */
   parameters: Record<string, ScriptArgument>;
+  /** The encoding of the file that `body` came from. A signed script is copied to the server in it. */
+  encoding?: ScriptEncoding;
+  /** Whether `body` is only a part of the script, padded to keep its line numbers. */
+  isSelection?: boolean;
 }
 
 export interface ProgressUpdate {

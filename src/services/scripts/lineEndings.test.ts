@@ -12,6 +12,13 @@ it.each([
   expect(restoreLineEndings(editedText, originalBody)).toBe(expectedBody);
 });
 
+it('keeps mixed line endings when thousands of lines change', () => {
+  const signature = '# SIG\r\n# end\r\n';
+  const editedText = normalizeLineEndings('new\n'.repeat(2000) + signature);
+
+  expect(restoreLineEndings(editedText, 'old\n'.repeat(2000) + signature)).toBe('new\n'.repeat(2000) + signature);
+});
+
 it('restores any unedited body exactly', () => {
   fc.assert(
     fc.property(bodyArbitrary, (body) => restoreLineEndings(normalizeLineEndings(body), body) === body),

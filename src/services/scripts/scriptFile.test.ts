@@ -39,6 +39,28 @@ it('decodes a file in the chosen code page', () => {
   expect(decodeScriptFile(WINDOWS_1252_BYTES, 'windows-1252').body).toBe('Get-Service –Name spooler');
 });
 
+describe.each([
+  ['shift_jis', '表示', '955c8ea6'],
+  ['gbk', '中文', 'd6d0cec4'],
+  ['big5', '中文', 'a4a4a4e5'],
+  ['euc-kr', '한글', 'c7d1b1db'],
+] as const)('a file in %s', (encodingName, body, hex) => {
+  const bytes = Uint8Array.from(Buffer.from(hex, 'hex'));
+
+  it('is readable', () => {
+    expect(decodeScriptFile(bytes, encodingName).body).toBe(body);
+  });
+
+  it('encodes to the same bytes', () => {
+    expect([...encodeScriptFile(decodeScriptFile(bytes, encodingName))]).toEqual([...bytes]);
+  });
+});
+
+it('refuses a Shift JIS file whose bytes would change', () => {
+  // 0x8790 and 0x81E0 are both U+2252, which encodes as 0x81E0.
+  expect(() => decodeScriptFile(Uint8Array.of(0x87, 0x90), 'shift_jis')).toThrow('saving would change');
+});
+
 it('refuses to read UTF-16 without a BOM as UTF-8', () => {
   expect(() => decodeScriptFile(Uint8Array.from(Buffer.from('Get-Date', 'utf16le')))).toThrow(TextEncodingError);
 });

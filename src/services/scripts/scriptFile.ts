@@ -1,3 +1,4 @@
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
 import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { utf16fromString } from '@exodus/bytes/utf16.js';
 import { utf8fromString } from '@exodus/bytes/utf8.js';
@@ -8,6 +9,7 @@ import { formatByteCount } from '@/utils/formatByteCount';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 import { type EncodingName, encodingNameSchema, type ScriptEncoding } from '../storage/scriptSchema';
+import { isMultibyteEncoding } from './multibyteEncodings';
 
 const BYTE_ORDER_MARK = '\uFEFF';
 
@@ -41,7 +43,23 @@ export function decodeScriptFile(bytes: Uint8Array, encodingName: EncodingName =
       `This file is not ${encoding.toUpperCase()} text. It may be saved in another encoding, such as UTF-16, or may not be a script.`,
     );
   }
-  return { body: text, encoding: { name: encodingNameSchema.parse(encoding), hasByteOrderMark } };
+  const content = { body: text, encoding: { name: encodingNameSchema.parse(encoding), hasByteOrderMark } };
+  if (isMultibyteEncoding(content.encoding.name) && !encodesToSameBytes(content, bytes)) {
+    throw new TextEncodingError(
+      `This file has ${formatEncoding(content.encoding)} characters that saving would change. Save it as UTF-8 first.`,
+    );
+  }
+  return content;
+}
+
+/** A multi-byte code page has several codes for some characters, and decodes others that it cannot encode. */
+function encodesToSameBytes(content: ScriptContent, bytes: Uint8Array): boolean {
+  try {
+    const encodedBytes = encodeScriptFile(content);
+    return encodedBytes.length === bytes.length && encodedBytes.every((byte, index) => byte === bytes[index]);
+  } catch {
+    return false;
+  }
 }
 
 export function encodeScriptFile({ body, encoding }: ScriptContent): Uint8Array {
@@ -58,6 +76,8 @@ export function measureScript({ body, encoding }: ScriptContent): number {
 /** Formats as in `UTF-8 BOM`, `UTF-16 LE` and `Windows-1252`. */
 export function formatEncoding({ name, hasByteOrderMark }: ScriptEncoding): string {
   if (name === 'utf-8') return hasByteOrderMark ? 'UTF-8 BOM' : 'UTF-8';
+  if (name === 'shift_jis') return 'Shift JIS';
+  if (name === 'big5') return 'Big5';
   return name.startsWith('windows') ? name.replace('w', 'W') : name.toUpperCase().replace('-16', '-16 ');
 }
 
@@ -66,6 +86,7 @@ function encodeText(text: string, encodingName: EncodingName): Uint8Array {
     if (encodingName === 'utf-8') return utf8fromString(text);
     if (encodingName === 'utf-16le') return utf16fromString(text, 'uint8-le');
     if (encodingName === 'utf-16be') return utf16fromString(text, 'uint8-be');
+    if (isMultibyteEncoding(encodingName)) return createMultibyteEncoder(encodingName)(text);
     return createSinglebyteEncoder(encodingName)(text);
   } catch (cause) {
     const encodingLabel = formatEncoding({ name: encodingName, hasByteOrderMark: false });

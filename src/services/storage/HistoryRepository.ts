@@ -17,8 +17,10 @@ const storedArgumentSchema = z.discriminatedUnion('kind', [
 ]);
 
 const scriptReferenceSchema = z.object({
-  /** Absent when the text was not a whole saved script, so that it cannot be opened again. */
+  /** Absent when the text did not come from a script on this phone. */
   id: z.string().optional(),
+  /** A selection leads to its lines in the script, but cannot be run again. */
+  isSelection: z.boolean().optional(),
   name: z.string(),
   /** The arguments that hold no secret, for filling in the run form again. */
   parameters: z.record(z.string(), storedArgumentSchema),

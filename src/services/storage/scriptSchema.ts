@@ -1,6 +1,8 @@
 import { z } from 'zod';
 
-/** WHATWG labels. Each decodes and encodes without loss, so a script needs no second copy of its bytes. */
+import { MULTIBYTE_ENCODING_NAMES } from '../scripts/multibyteEncodings';
+
+/** WHATWG labels. A file is imported only if its text encodes to the same bytes, so those need no second copy. */
 export const encodingNameSchema = z.enum([
   'utf-8',
   'utf-16le',
@@ -16,6 +18,7 @@ export const encodingNameSchema = z.enum([
   'windows-1258',
   'windows-874',
   'ibm866',
+  ...MULTIBYTE_ENCODING_NAMES,
 ]);
 
 const scriptEncodingSchema = z.object({ name: encodingNameSchema, hasByteOrderMark: z.boolean() });

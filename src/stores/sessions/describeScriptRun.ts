@@ -24,7 +24,12 @@ export function describeScriptRun(
   const canStoreParameters = JSON.stringify(parameters).length <= MAX_INLINE_HISTORY_LENGTH;
   return {
     command: words.join(' '),
-    script: { id: scriptId, name: run.name, parameters: canStoreParameters ? parameters : {} },
+    script: {
+      id: scriptId,
+      isSelection: run.isSelection,
+      name: run.name,
+      parameters: canStoreParameters ? parameters : {},
+    },
   };
 }
 

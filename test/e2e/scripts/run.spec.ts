@@ -84,6 +84,19 @@ test('Run selection runs only the selected line', async ({ page, scripts }) => {
   await expect(scripts.output).not.toContainText('not selected');
 });
 
+test('an error in a selection leads to its line', async ({ page, scripts }) => {
+  await scripts.importAndOpenScript('A.ps1', '"not selected"\n"selected"\nthrow "bad"');
+  await scripts.editor.press('Control+End');
+  await page.keyboard.press('Shift+ArrowUp');
+  await page.keyboard.press('Shift+Home');
+  await page.keyboard.press('F8');
+  await scripts.chooseServer('This computer');
+
+  await page.getByText('Open line 3').click();
+
+  await expect(page.getByText('Ln 3, Col 1')).toBeVisible();
+});
+
 test.describe('a script with parameters', () => {
   test.beforeEach(async ({ app, scripts }) => {
     await scripts.importAndOpenScript('A.ps1', SCRIPT_WITH_PARAMETERS);

@@ -42,8 +42,12 @@ export class SessionRecorder {
     return this.recordResult(() => this.session.run(command));
   }
 
-  runScript(body: string, parameters: ScriptRun['parameters'] = {}): Promise<RecordedResult> {
-    return this.recordResult(() => this.session.runScript({ name: 'Disk report.ps1', body, parameters }));
+  runScript(
+    body: string,
+    parameters: ScriptRun['parameters'] = {},
+    encoding?: ScriptRun['encoding'],
+  ): Promise<RecordedResult> {
+    return this.recordResult(() => this.session.runScript({ name: 'Disk report.ps1', body, parameters, encoding }));
   }
 
   runQuery(...queryArguments: Parameters<NonNullable<RemoteSession['queries']>['runQuery']>): Promise<unknown> {

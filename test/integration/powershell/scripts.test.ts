@@ -1,3 +1,4 @@
+import { createHash } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 
 import { connectSshSession } from '../support/connectSshSession';
@@ -89,6 +90,26 @@ describe('script files', () => {
     const result = await shared.recorder.runScript('(Get-ChildItem "$PSScriptRoot\\*").Name');
 
     expect(result.lines).toEqual(['Disk_report.ps1']);
+  });
+
+  it.each([
+    ['utf-16le', true, (body: string) => Buffer.from(`\uFEFF${body}`, 'utf16le')],
+    ['utf-8', false, (body: string) => Buffer.from(body)],
+    ['windows-1252', false, (body: string) => Buffer.from(body, 'latin1')],
+  ] as const)('keeps the bytes of a signed script in %s', async (name, hasByteOrderMark, encodeFile) => {
+    const body = '(Get-FileHash $PSCommandPath).Hash # Größe\n\r\n# SIG # Begin signature block\r\n';
+
+    const result = await shared.recorder.runScript(body, {}, { name, hasByteOrderMark });
+
+    expect(result.lines).toEqual([createHash('sha256').update(encodeFile(body)).digest('hex').toUpperCase()]);
+  });
+
+  it('runs an unsigned script from a code page with its characters intact', async () => {
+    const encoding = { name: 'windows-1252', hasByteOrderMark: false } as const;
+
+    const result = await shared.recorder.runScript('#requires -Version 5\n"Größe"', {}, encoding);
+
+    expect(result.lines).toEqual(['Größe']);
   });
 
   it('makes the directory private', async () => {

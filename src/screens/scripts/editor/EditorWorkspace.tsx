@@ -4,11 +4,9 @@ import { useStore } from 'zustand';
 
 import { CmdletPicker } from '@/components/cmdlet-picker/CmdletPicker';
 import { useScriptRunner } from '@/components/script-run/useScriptRunner';
-import { AppText } from '@/components/ui/AppText';
 import { IconButton } from '@/components/ui/IconButton';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
-import { StateDot } from '@/components/ui/StateDot';
 import { MAX_SCRIPT_BYTES } from '@/constants/limits';
 import { useServices, useStores } from '@/contexts/AppContext';
 import type { RootScreenProps } from '@/navigation/routes';
@@ -26,6 +24,7 @@ import { EditorPane } from './EditorPane';
 import type { EditorStore } from './editorStore';
 import { EditorToolbars } from './EditorToolbars';
 import { FindBar } from './FindBar';
+import { SaveStatus } from './SaveStatus';
 import { useEditorSave } from './useEditorSave';
 
 /** The editor screen once the script has loaded. */
@@ -34,7 +33,6 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
   const { params } = useRoute<RootScreenProps<'ScriptEditor'>['route']>();
   const { playHaptic } = useServices();
   const { showToast } = useStores().toast.getState();
-  const isModified = useStore(editor, (state) => state.isModified);
   const isReady = useStore(editor, (state) => state.status !== null);
   const documentVersion = useStore(editor, (state) => state.documentVersion);
   const [openSheet, setOpenSheet] = useState<'menu' | 'cmdletPicker' | null>(null);
@@ -52,9 +50,12 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
     if (body.trim() === '') return showToast(isSelection ? 'Select some code first.' : 'The script is empty.', 'info');
     hideKeyboard();
     runner.startRun({
-      scriptId: isSelection ? undefined : script.id,
+      scriptId: script.id,
       name: isSelection ? `${script.name} (selection)` : script.name,
       body,
+      // Edited text may not fit the file's encoding, and has no valid signature to keep.
+      encoding: editor.getState().isModified ? undefined : script.encoding,
+      isSelection: isSelection || undefined,
       onFinished: ({ errorPosition }) => {
         // A long run can end while the user is typing again, and must not move the cursor then.
         if (errorPosition && !navigation.isFocused()) runCommand({ type: 'goToPosition', ...errorPosition });
@@ -110,15 +111,6 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
     runCommand({ type: 'closeSearch' });
   }
 
-  const unsavedStatus = (
-    <>
-      <StateDot color="warning" />
-      <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
-        Unsaved changes
-      </AppText>
-    </>
-  );
-
   return (
     <Screen
       isFullWidth
@@ -126,7 +118,7 @@ export function EditorWorkspace({ editor, script }: { editor: EditorStore; scrip
         <ScreenHeader
           title={script.name}
           preservesCase
-          subtitle={isModified ? unsavedStatus : 'Saved'}
+          subtitle={<SaveStatus editor={editor} />}
           onBack={() => navigation.goBack()}
           trailing={<IconButton icon="dots-horizontal" label="More actions" onPress={openMenu} />}
         />

@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { DEFAULT_SCRIPT_ENCODING } from '@/services/scripts/scriptFile';
 import type { ScriptEncoding } from '@/services/storage/scriptSchema';
 import { runEditorCommand } from '@test/support/FakeCodeEditor';
 import { pressButton, renderScriptsTab } from '@test/support/renderScriptsTab';
@@ -94,7 +95,9 @@ describe('Run on server', () => {
     await pressButton('Run script');
 
     const parameters = { Name: { kind: 'string', value: "$(exit)'" } };
-    await waitFor(() => expect(session.scripts).toEqual([{ name: 'A.ps1', body, parameters }]));
+    await waitFor(() =>
+      expect(session.scripts).toEqual([{ name: 'A.ps1', body, parameters, encoding: DEFAULT_SCRIPT_ENCODING }]),
+    );
   });
 
   it('asks before a script that changes the server', async () => {

@@ -18,19 +18,30 @@ interface EditorSave {
   sheets: ReactElement;
 }
 
+interface UnsavedChangesGuardProps {
+  editor: EditorStore;
+  onPrevented: (action: NavigationAction) => void;
+}
+
+/** A component, so that the first keystroke does not render the whole screen. */
+function UnsavedChangesGuard({ editor, onPrevented }: UnsavedChangesGuardProps): null {
+  const isModified = useStore(editor, (state) => state.isModified);
+  usePreventRemove(isModified, ({ data }) => onPrevented(data.action));
+  return null;
+}
+
 /** Saving, and the question that guards every way of leaving with unsaved changes. */
 export function useEditorSave(editor: EditorStore, script: Script, hideKeyboard: () => void): EditorSave {
   const navigation = useNavigation();
   const { playHaptic } = useServices();
   const { showError } = useStores().toast.getState();
-  const isModified = useStore(editor, (state) => state.isModified);
   const leaveSheet = useSheetTarget<NavigationAction>();
   const encodingSheet = useSheetTarget<UnencodableTextError>();
 
-  usePreventRemove(isModified, ({ data }) => {
+  function askBeforeLeaving(action: NavigationAction): void {
     hideKeyboard();
-    leaveSheet.open(data.action);
-  });
+    leaveSheet.open(action);
+  }
 
   async function saveChanges(encoding?: ScriptEncoding): Promise<boolean> {
     try {
@@ -55,6 +66,7 @@ export function useEditorSave(editor: EditorStore, script: Script, hideKeyboard:
 
   const sheets = (
     <>
+      <UnsavedChangesGuard editor={editor} onPrevented={askBeforeLeaving} />
       <MenuSheet
         isVisible={leaveSheet.isVisible}
         title={`Save changes to ${script.name}?`}

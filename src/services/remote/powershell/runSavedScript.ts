@@ -1,7 +1,16 @@
+import { toBase64 } from '@exodus/bytes/base64.js';
 import { v4 as createUuid } from 'uuid';
 
-import { createHashtable, createList, getText, type ClixmlValue } from '@/protocols/psrp/clixml/ClixmlValue';
+import {
+  createHashtable,
+  createList,
+  createPrimitive,
+  getText,
+  type ClixmlValue,
+} from '@/protocols/psrp/clixml/ClixmlValue';
 
+import { hasSignatureBlock } from '../../scripts/hasSignatureBlock';
+import { DEFAULT_SCRIPT_ENCODING, encodeScriptFile } from '../../scripts/scriptFile';
 import type { CommandResult, ScriptArgument, ScriptRun } from '../RemoteSession';
 import { rejectSecureString, type CommandExecution } from './CommandExecution';
 import type { SubmittedSource } from './findErrorPosition';
@@ -61,7 +70,7 @@ async function runFromFile(
   const written = await connection.invokeScript(WRITE_SCRIPT_FILE_SCRIPT, {
     DirectoryName: `poshdeck-${createUuid()}`,
     FileName: createFileName(script.name),
-    Body: script.body,
+    Content: createPrimitive('BA', toBase64(createFileContent(script))),
   });
   if (written.state !== 'completed') {
     output.reportError(`The script could not be copied to the server. ${written.errorMessage ?? ''}`);
@@ -78,6 +87,11 @@ async function runFromFile(
 
 function requiresWrapper({ body, parameters }: ScriptRun): boolean {
   return FILE_FEATURE_PATTERN.test(body) || Object.values(parameters).some(({ kind }) => kind === 'expression');
+}
+
+/** A signature holds only for the original bytes. Any other script gets the encoding that every version reads. */
+function createFileContent({ body, encoding }: ScriptRun): Uint8Array {
+  return encodeScriptFile({ body, encoding: encoding && hasSignatureBlock(body) ? encoding : DEFAULT_SCRIPT_ENCODING });
 }
 
 function createFileName(scriptName: string): string {

@@ -1,6 +1,6 @@
 /** Writes a script into a new directory that only the user can read, and returns the path of the file. */
 export const WRITE_SCRIPT_FILE_SCRIPT = String.raw`
-param([string] $DirectoryName, [string] $FileName, [string] $Body)
+param([string] $DirectoryName, [string] $FileName, [byte[]] $Content)
 Set-StrictMode -Off
 $ErrorActionPreference = 'Stop'
 $WhatIfPreference = $false
@@ -27,6 +27,8 @@ if ($ExecutionContext.SessionState.LanguageMode -eq 'FullLanguage') {
 }
 
 $path = Join-Path $directory $FileName
-Set-Content -LiteralPath $path -Value $Body -Encoding UTF8 -NoNewline
+# Constrained Language Mode has no [IO.File].
+$byteOption = if ($PSVersionTable.PSVersion.Major -ge 6) { @{ AsByteStream = $true } } else { @{ Encoding = 'Byte' } }
+Set-Content -LiteralPath $path -Value $Content @byteOption
 $path
 `;
