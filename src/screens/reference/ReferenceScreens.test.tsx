@@ -48,10 +48,11 @@ describe('the list', () => {
     services.fetch.mockRejectedValueOnce(new TypeError('Network request failed'));
     await openReference({ services });
     fireEvent.press(screen.getByText('Download reference'));
+    const retryButton = await screen.findByText('Try again');
 
-    fireEvent.press(await screen.findByText('Try again'));
+    await actAndRunTimers(() => fireEvent.press(retryButton));
 
-    expect(await screen.findByText('Available offline', {}, { timeout: 20_000 })).toBeOnTheScreen();
+    expect(screen.getByText('Available offline')).toBeOnTheScreen();
   });
 
   it('hides the index bar from the first keystroke', async () => {
@@ -83,6 +84,14 @@ describe('the list', () => {
 });
 
 describe('a page', () => {
+  it('opens a linked topic at its anchor', async () => {
+    await openFirstTopic();
+
+    await pressPageLink('topic:?id=get-service&anchor=-name');
+
+    expect((await getHtmlViewProps()).bodyHtml).toContain('<details id="-name" open>');
+  });
+
   it('shows Topic not found for an unknown target', async () => {
     await openFirstTopic();
 
