@@ -84,7 +84,7 @@ export function RunLauncher({ servers, onStarted }: RunLauncherProps): ReactElem
             startRun({
               kind: 'script',
               scriptId: target.script.id,
-              script: { name: target.script.name, body: target.body, parameters },
+              script: { name: target.script.name, body: target.body, encoding: target.script.encoding, parameters },
             })
           }
         />
