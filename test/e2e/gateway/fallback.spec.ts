@@ -40,6 +40,15 @@ test('inserts a script that runs when the user submits it', async ({ client }) =
   await expect(page.getByRole('main')).toContainText('Hello a b');
 });
 
+test('refuses a script that needs a file', async ({ client }) => {
+  await client.connect({ computerName: 'manual' });
+
+  const result = await client.session.runScript({ name: 'A.ps1', body: '"$PSScriptRoot\\*"', parameters: {} });
+
+  expect(result).toEqual({ status: 'error' });
+  await expect((await client.browser.getPage()).getByLabel('Command')).toHaveValue('');
+});
+
 test('signs out with the control of the page', async ({ client, mock }) => {
   await client.connect({ computerName: 'manual' });
 

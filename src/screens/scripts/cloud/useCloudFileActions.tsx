@@ -57,7 +57,7 @@ export function useCloudFileActions(onOpenScript: (script: Script) => void): Clo
   }
 
   function runFile(listedFile: ListedFile): void {
-    downloadScript(listedFile, ({ body }, { name }) => runner.startRun({ name, body }));
+    downloadScript(listedFile, (content, { name }) => runner.startRun({ name, ...content }));
   }
 
   function importFile(listedFile: ListedFile): void {

@@ -15,7 +15,7 @@ import type {
   SignInGuard,
 } from '../RemoteSession';
 import { SessionError, type SessionFailure } from '../SessionFailure';
-import { checkScript, checkSourceSize } from './checkSource';
+import { checkSourceSize, checkStandaloneScript } from './checkSource';
 import { isConsolePage } from './classifyGatewayReply';
 import { isPromptedArgument, composeScriptCall, composeSingleLine, composeStandaloneScriptCall } from './composeInput';
 import { getGatewayUrl } from './gatewayAddress';
@@ -105,7 +105,7 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
 
   async runScript(script: ScriptRun): Promise<CommandResult> {
     this.requireState('runScript', 'connected');
-    const refusal = checkScript(script.body, { canCheckRequirements: this.console !== null });
+    const refusal = checkSourceSize(script.body) ?? (this.console ? null : checkStandaloneScript(script.body));
     if (refusal) return this.refuseRun(refusal);
     if (!this.console) return this.runSource(composeStandaloneScriptCall(script));
 

@@ -1,18 +1,18 @@
-import { checkScript } from './checkSource';
+import { checkStandaloneScript } from './checkSource';
 
-describe('checkScript', () => {
+describe('checkStandaloneScript', () => {
   it.each(['Remove-Item "$PSScriptRoot\\*"', '"${psscriptroot}\\a"', 'Split-Path $MyInvocation.MyCommand.Path'])(
     'refuses %s, which needs a script file',
     (body) => {
-      expect(checkScript(body, { canCheckRequirements: true })).toContain('its own location');
+      expect(checkStandaloneScript(body)).toContain('its own location');
     },
   );
 
   it.each(['# uses $PSScriptRoot', "'$PSScriptRoot'", '$MyInvocation.BoundParameters'])('accepts %s', (body) => {
-    expect(checkScript(body, { canCheckRequirements: true })).toBeNull();
+    expect(checkStandaloneScript(body)).toBeNull();
   });
 
-  it('refuses #requires where the server cannot check it', () => {
-    expect(checkScript('#Requires -Version 7\n1', { canCheckRequirements: false })).toContain('#requires');
+  it('refuses #requires, which only a file enforces', () => {
+    expect(checkStandaloneScript('#Requires -Version 7\n1')).toContain('#requires');
   });
 });

@@ -22,15 +22,11 @@ export function checkSourceSize(source: string): string | null {
   return `Nothing was sent: the limit is ${formatByteCount(MAX_SCRIPT_BYTES)}.`;
 }
 
-/** Returns the user's message when the script would not behave as it does from a file. */
-export function checkScript(body: string, { canCheckRequirements }: { canCheckRequirements: boolean }): string | null {
-  const sizeRefusal = checkSourceSize(body);
-  if (sizeRefusal) return sizeRefusal;
+/** For a page that is the console, where a script has no file. Returns the user's message when it needs one. */
+export function checkStandaloneScript(body: string): string | null {
   if (usesScriptPath(body)) {
-    return 'The script was not sent: it reads its own location, such as $PSScriptRoot, and has none on a gateway. Use a full path instead.';
+    return 'The script was not sent: it reads its own location, such as $PSScriptRoot, and has none on this page. Use a full path instead.';
   }
-  if (!canCheckRequirements && REQUIRES_PATTERN.test(body)) {
-    return 'The script was not sent: its #requires line cannot be checked on this page.';
-  }
+  if (REQUIRES_PATTERN.test(body)) return 'The script was not sent: its #requires line cannot be checked on this page.';
   return null;
 }

@@ -1,6 +1,7 @@
 import { MAX_GATEWAY_LINE_LENGTH } from '@/constants/limits';
 import { quoteArgument, quoteString } from '@/powershell/quoteArgument';
 
+import { describeTemporaryFile, usesFileFeatures } from '../powershell/temporaryScriptFile';
 import type { ScriptArgument, ScriptRun } from '../RemoteSession';
 
 /** Returns source for one argument value. A secure string is never typed into the page: the gateway asks for it. */
@@ -33,12 +34,18 @@ function composeArguments({ parameters }: ScriptRun): string {
     .join('');
 }
 
-/** Source that checks the syntax and `#requires`, then runs the script in a scope of its own. */
-export function composeScriptCall(script: ScriptRun): string {
-  return `. (New-PoshdeckScript ${quoteString(script.body)})${composeArguments(script)}`;
+function composeScriptCreation(script: ScriptRun): string {
+  if (!usesFileFeatures(script.body)) return `New-PoshdeckScript ${quoteString(script.body)}`;
+  const { directoryName, fileName, base64Content } = describeTemporaryFile(script);
+  return `New-PoshdeckScriptFile ${[directoryName, fileName, base64Content].map(quoteString).join(' ')}`;
 }
 
-/** For a page without the server functions. The result is one line. */
+/** Source that runs the script in a scope of its own, and from a temporary file when it needs one. */
+export function composeScriptCall(script: ScriptRun): string {
+  return `& (${composeScriptCreation(script)})${composeArguments(script)}`;
+}
+
+/** One line, for a page without the server functions. The empty module gives the script its own `script:` scope. */
 export function composeStandaloneScriptCall(script: ScriptRun): string {
   return `. (New-Module {}) ([scriptblock]::Create(${quoteString(script.body)}))${composeArguments(script)}`;
 }

@@ -1,3 +1,8 @@
+import { quoteString } from '@/powershell/quoteArgument';
+
+import { REMOVE_SCRIPT_FILE_SCRIPT } from '../powershell/scripts/removeScriptFileScript';
+import { WRITE_SCRIPT_FILE_SCRIPT } from '../powershell/scripts/writeScriptFileScript';
+
 /**
  * PowerShell that frames each command's output with the markers that MarkedOutputParser reads. It keeps to the syntax
  * of PowerShell 3.0. Its lines are joined into one, so every statement ends in a semicolon and there are no comments.
@@ -6,7 +11,8 @@
  *   one variable $Poshdeck.
  * - The command runs in a nested pipeline. There, `exit` sets $LASTEXITCODE instead of signing out, and an error that
  *   ends one statement does not end the script, as it would directly inside `try`.
- * - A script is dot-sourced into an empty module, which gives it a `script:` scope of its own, as a file would have.
+ * - The functions inherit the session's strict mode, so those that read optional properties turn it off.
+ * - A script's temporary file is removed in Complete-PoshdeckCommand, which also runs after `exit`, `throw` and Stop.
  * - Stop can end the nested pipeline before the outer one, so its state decides whether the command was cancelled.
  * - Formatting has a pipeline of its own, which is flushed even after `exit` or `throw`.
  * - Windows PowerShell reports a native program's stderr as error records. They are shown but do not fail the command.
@@ -21,6 +27,7 @@ function global:Write-PoshdeckText($Stream, $Text) {
 };
 
 function global:Write-PoshdeckError($Record) {
+  Set-StrictMode -Off;
   $exception = $Record.Exception;
   while ($exception -and $exception -isnot [Management.Automation.ParseException]) {
     $exception = $exception.InnerException;
@@ -60,35 +67,25 @@ function global:Add-PoshdeckChunk($Id, $Index, $Chunk) {
 
 function global:Read-PoshdeckChunks {
   $PoshdeckChunks.ToString();
-  Remove-Variable PoshdeckChunks -Scope Global;
+  Remove-Variable PoshdeckChunks -Scope Global -WhatIf:$false -Confirm:$false;
 };
 
-function global:New-PoshdeckScript($Body) {
-  $block = [scriptblock]::Create($Body);
-  $required = $block.Ast.ScriptRequirements;
-  $version = [version]([string]$PSVersionTable.PSVersion -replace '-.*');
-  if ($required.RequiredPSVersion -gt $version) {
-    throw ('The script did not run: it requires PowerShell ' + $required.RequiredPSVersion + ', not ' + $version + '.');
-  };
-  if ($required.RequiredPSEditions -and $required.RequiredPSEditions -notcontains $PSEdition) {
-    throw ('The script did not run: it requires the PowerShell edition ' + $required.RequiredPSEditions + '.');
-  };
-  if ($required.IsElevationRequired -and $env:OS -eq 'Windows_NT') {
-    $principal = [Security.Principal.WindowsPrincipal][Security.Principal.WindowsIdentity]::GetCurrent();
-    if (-not $principal.IsInRole([Security.Principal.WindowsBuiltInRole]::Administrator)) {
-      throw 'The script did not run: it requires an administrator.';
-    };
-  };
-  foreach ($module in $required.RequiredModules) {
-    Import-Module -FullyQualifiedName $module -Global -ErrorAction Stop;
-  };
-  (New-Module {}).NewBoundScriptBlock($block);
+function global:New-PoshdeckScript($Body) { [scriptblock]::Create($Body); };
+
+function global:New-PoshdeckScriptFile($DirectoryName, $FileName, $Base64Content) {
+  $Poshdeck.ScriptPath = Write-PoshdeckScriptFile $DirectoryName $FileName ([Convert]::FromBase64String($Base64Content));
+  $Poshdeck.ScriptPath;
+};
+
+function global:Get-PoshdeckFailure($Record) {
+  Set-StrictMode -Off;
+  $Record.Exception.InnerException.ErrorRecord, $Record -ne $null | Select-Object -First 1;
 };
 
 function global:Start-PoshdeckCommand($Id, $Source) {
   if ($Source -notmatch 'LASTEXITCODE') { $global:LASTEXITCODE = 0; };
   $global:Poshdeck = @{
-    Id = $Id; Status = 'ok'; Position = '0:0'; IsFinished = $false;
+    Id = $Id; Status = 'ok'; Position = '0:0'; IsFinished = $false; ScriptPath = $null;
     PreviousExitCode = Get-Variable LASTEXITCODE -Scope Global -ValueOnly -ErrorAction Ignore;
     Formatter = { Out-String -Stream -Width 200 | & { process { $Host.UI.WriteLine($_); } } }.GetSteppablePipeline();
     Pipeline = [powershell]::Create([Management.Automation.RunspaceMode]::CurrentRunspace).AddScript($Source);
@@ -104,6 +101,7 @@ function global:Complete-PoshdeckCommand {
   if ($exitCode -eq $Poshdeck.PreviousExitCode) { $exitCode = 0; };
   if ($exitCode) { $Poshdeck.Status = 'error'; };
   if (-not $Poshdeck.IsFinished) { $Poshdeck.Status = 'cancelled'; };
+  if ($Poshdeck.ScriptPath) { Remove-PoshdeckScriptFile $Poshdeck.ScriptPath; };
   Write-PoshdeckMarker $Poshdeck.Id ('end:' + $Poshdeck.Status + ':' + [int]$exitCode + ':' + $Poshdeck.Position);
 };
 
@@ -112,11 +110,20 @@ function global:Invoke-PoshdeckCommand {
   try {
     $Poshdeck.Formatter.Begin($true);
     try { [void]$Poshdeck.Pipeline.Invoke(); }
-    catch { $Poshdeck.Failure = $_.Exception.InnerException.ErrorRecord, $_ -ne $null | Select-Object -First 1; };
+    catch { $Poshdeck.Failure = Get-PoshdeckFailure $_; };
     $Poshdeck.Formatter.End();
     $Poshdeck.IsFinished = 'Stopping', 'Stopped' -notcontains $Poshdeck.Pipeline.InvocationStateInfo.State;
     if ($Poshdeck.IsFinished -and $Poshdeck.ContainsKey('Failure')) { Write-PoshdeckError $Poshdeck.Failure; };
   } finally { Complete-PoshdeckCommand; };
 };`;
 
-export const SERVER_FUNCTIONS_LINE = SERVER_FUNCTIONS.replace(/\s*\n\s*/g, ' ').trim();
+/** `body` may have comments and line breaks, because it is quoted. */
+function composeFunctionDefinition(name: string, body: string): string {
+  return `\${function:global:${name}} = ${quoteString(body)};`;
+}
+
+export const SERVER_FUNCTIONS_LINE = [
+  SERVER_FUNCTIONS.replace(/\s*\n\s*/g, ' ').trim(),
+  composeFunctionDefinition('Write-PoshdeckScriptFile', WRITE_SCRIPT_FILE_SCRIPT),
+  composeFunctionDefinition('Remove-PoshdeckScriptFile', REMOVE_SCRIPT_FILE_SCRIPT),
+].join(' ');

@@ -1,6 +1,3 @@
-import { toBase64 } from '@exodus/bytes/base64.js';
-import { v4 as createUuid } from 'uuid';
-
 import {
   createHashtable,
   createList,
@@ -9,8 +6,6 @@ import {
   type ClixmlValue,
 } from '@/protocols/psrp/clixml/ClixmlValue';
 
-import { hasSignatureBlock } from '../../scripts/hasSignatureBlock';
-import { DEFAULT_SCRIPT_ENCODING, encodeScriptFile } from '../../scripts/scriptFile';
 import type { CommandResult, ScriptArgument, ScriptRun } from '../RemoteSession';
 import { rejectSecureString, type CommandExecution } from './CommandExecution';
 import type { SubmittedSource } from './findErrorPosition';
@@ -18,14 +13,12 @@ import type { EncodeSecureString } from './PsrpConnection';
 import { INVOKE_SCRIPT_SCRIPT } from './scripts/invokeScriptScript';
 import { REMOVE_SCRIPT_FILE_SCRIPT } from './scripts/removeScriptFileScript';
 import { WRITE_SCRIPT_FILE_SCRIPT } from './scripts/writeScriptFileScript';
+import { describeTemporaryFile, usesFileFeatures } from './temporaryScriptFile';
 
-/** Submitted text ignores `#requires`, has no path, and shares its script scope with the session. */
-const FILE_FEATURE_PATTERN = /#requires|PSScriptRoot|PSCommandPath|\$\{?MyInvocation|[$@]\{?script:|-Scope\W+Script/i;
 const EXECUTION_POLICY_ERROR_ID = 'UnauthorizedAccess';
 const EXECUTION_POLICY_MESSAGE =
   'This script has to run from a file, and the server’s execution policy does not allow that. ' +
   'Sign the script, or ask the server’s owner to change the policy.';
-const MAX_FILE_NAME_LENGTH = 60;
 
 export function describeScriptSource(script: ScriptRun): SubmittedSource {
   return { text: script.body, wrapperFrameCount: requiresWrapper(script) ? 1 : 0 };
@@ -58,7 +51,7 @@ export async function runSavedScript(script: ScriptRun, execution: CommandExecut
     return execution.runCommand(command, script.name);
   };
   // Constrained Language Mode cannot create a script block from text.
-  const requiresFile = FILE_FEATURE_PATTERN.test(script.body) || !execution.context.hasOutputModule;
+  const requiresFile = usesFileFeatures(script.body) || !execution.context.hasOutputModule;
   return requiresFile ? runFromFile(script, execution, runWrapper) : runWrapper(null);
 }
 
@@ -67,10 +60,11 @@ async function runFromFile(
   { context: { connection }, output }: CommandExecution,
   runWrapper: (path: string) => Promise<CommandResult>,
 ): Promise<CommandResult> {
+  const { directoryName, fileName, base64Content } = describeTemporaryFile(script);
   const written = await connection.invokeScript(WRITE_SCRIPT_FILE_SCRIPT, {
-    DirectoryName: `poshdeck-${createUuid()}`,
-    FileName: createFileName(script.name),
-    Content: createPrimitive('BA', toBase64(createFileContent(script))),
+    DirectoryName: directoryName,
+    FileName: fileName,
+    Content: createPrimitive('BA', base64Content),
   });
   if (written.state !== 'completed') {
     output.reportError(`The script could not be copied to the server. ${written.errorMessage ?? ''}`);
@@ -86,17 +80,7 @@ async function runFromFile(
 }
 
 function requiresWrapper({ body, parameters }: ScriptRun): boolean {
-  return FILE_FEATURE_PATTERN.test(body) || Object.values(parameters).some(({ kind }) => kind === 'expression');
-}
-
-/** A signature holds only for the original bytes. Any other script gets the encoding that every version reads. */
-function createFileContent({ body, encoding }: ScriptRun): Uint8Array {
-  return encodeScriptFile({ body, encoding: encoding && hasSignatureBlock(body) ? encoding : DEFAULT_SCRIPT_ENCODING });
-}
-
-function createFileName(scriptName: string): string {
-  const baseName = scriptName.replace(/\.ps[dm]?1$/i, '').replace(/[^\p{L}\p{N}-]+/gu, '_');
-  return `${[...baseName].slice(0, MAX_FILE_NAME_LENGTH).join('') || 'script'}.ps1`;
+  return usesFileFeatures(body) || Object.values(parameters).some(({ kind }) => kind === 'expression');
 }
 
 function encodeArgument(argument: ScriptArgument, encodeSecureString: EncodeSecureString): ClixmlValue {
