@@ -53,7 +53,7 @@ export function MaskedValuesSheet({ isVisible, request, onClose }: MaskedValuesS
         </ButtonRow>
       }
     >
-      <AppText color="textSecondary">History never keeps passwords or tokens.</AppText>
+      <AppText color="textSecondary">Passwords and tokens are hidden in the history.</AppText>
       <Panel>
         <AppText variant="codeSmall">
           <CommandText command={command} isScript={false} />
