@@ -9,6 +9,7 @@ import { formatServerAddress } from '@/services/servers/formatServerAddress';
 import { filterServers } from '@/services/servers/groupServers';
 import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
+import { compareSortKeys, sortByName } from '@/utils/sortByName';
 
 import { ListCell } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
@@ -44,13 +45,12 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
   const isLongList = servers.length > MAX_SHORT_LIST_LENGTH;
 
   const items = useMemo(() => {
-    return filterServers(servers, searchText)
+    return sortByName(filterServers(servers, searchText))
       .map((server) => ({ server, isConnected: isSessionOpen(sessions[server.id]?.state ?? 'idle') }))
       .sort(
         (first, second) =>
           Number(second.isConnected) - Number(first.isConnected) ||
-          (second.server.lastConnectedAt ?? '').localeCompare(first.server.lastConnectedAt ?? '') ||
-          first.server.name.localeCompare(second.server.name),
+          compareSortKeys(second.server.lastConnectedAt ?? '', first.server.lastConnectedAt ?? ''),
       );
   }, [searchText, servers, sessions]);
 

@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand';
 
 import type { AppServices } from '@/services/AppServices';
 import { CloudAccountRepository } from '@/services/cloud/CloudAccountRepository';
-import { CommandRepository } from '@/services/commands/CommandRepository';
-import { HistoryRepository } from '@/services/storage/HistoryRepository';
+import { CommandRepository, SERVER_COMMANDS_KEY_PREFIX } from '@/services/commands/CommandRepository';
+import { HISTORY_KEY_PREFIXES, HistoryRepository } from '@/services/storage/HistoryRepository';
 import { migrateStorage } from '@/services/storage/migrateStorage';
 import { RecordStorage } from '@/services/storage/RecordStorage';
 import { ScriptRepository } from '@/services/storage/ScriptRepository';
@@ -17,7 +17,7 @@ import { createFeedsStore, type FeedsStore } from './feedsStore';
 import { createHistoryStore, type HistoryStore } from './historyStore';
 import { createMultiRunStore, type MultiRunStore } from './multi-run/multiRunStore';
 import { createNetworkStore, type NetworkStore } from './networkStore';
-import { createPinsStore, type PinsStore } from './pinsStore';
+import { createPinsStore, PINS_KEY_PREFIX, type PinsStore } from './pinsStore';
 import { createReferenceStore } from './reference/createReferenceStore';
 import type { ReferenceStore } from './reference/ReferenceState';
 import { createPromptsStore, type PromptsStore } from './promptsStore';
@@ -54,13 +54,15 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
     unreadableKeys.setState((keys) => new Set(keys).add(key), true),
   );
   const secrets = new SecretRepository(storage, services.secretStore);
+  const serverRepository = new ServerRepository(storage, secrets);
+  const historyRepository = new HistoryRepository(storage);
   await migrateStorage(storage);
 
   const toast = createToastStore();
   const network = createNetworkStore(services.network);
   const settings = createSettingsStore(storage);
-  const servers = createServersStore(new ServerRepository(storage, secrets));
-  const history = createHistoryStore(new HistoryRepository(storage));
+  const servers = createServersStore(serverRepository);
+  const history = createHistoryStore(historyRepository);
   const prompts = createPromptsStore();
   const sessions = createSessionsStore({
     createSession: (server) => services.createSession(server),
@@ -78,6 +80,8 @@ export async function createAppStores(services: AppServices): Promise<AppStores>
 
   await Promise.all([
     secrets.deleteOrphanedSecrets(),
+    serverRepository.removeOrphanedRecords([...HISTORY_KEY_PREFIXES, PINS_KEY_PREFIX, SERVER_COMMANDS_KEY_PREFIX]),
+    historyRepository.removeOrphanedChunks(),
     settings.getState().loadSettings(),
     servers.getState().loadServers(),
     cloudAccounts.getState().loadAccounts(),

@@ -7,7 +7,7 @@ import { maskSecrets } from '@/powershell/maskSecrets';
 import { UnreadableRecordError, type RecordStorage } from '@/services/storage/RecordStorage';
 import { UserFacingError } from '@/utils/UserFacingError';
 
-const KEY_PREFIX = 'pinned-commands:';
+export const PINS_KEY_PREFIX = 'pinned-commands:';
 const NO_COMMANDS: string[] = [];
 
 /** Every action rejects, and changes nothing, when storage fails. */
@@ -36,7 +36,7 @@ export function createPinsStore(storage: RecordStorage): PinsStore {
 
   async function readCommands(serverId: string): Promise<string[]> {
     try {
-      return (await storage.readRecord(KEY_PREFIX + serverId, z.array(z.string()))) ?? [];
+      return (await storage.readRecord(PINS_KEY_PREFIX + serverId, z.array(z.string()))) ?? [];
     } catch (error) {
       // RecordStorage has reported the damaged list, and preserves it before the next write.
       if (error instanceof UnreadableRecordError) return [];
@@ -64,14 +64,14 @@ export function createPinsStore(storage: RecordStorage): PinsStore {
             throw new UserFacingError(`A server can have ${MAX_PINNED_COMMANDS} pinned commands. Unpin one first.`);
           }
           const commands = wasPinned ? oldCommands.filter((other) => other !== pinText) : [...oldCommands, pinText];
-          await storage.writeRecord(KEY_PREFIX + serverId, commands);
+          await storage.writeRecord(PINS_KEY_PREFIX + serverId, commands);
           setCommands(serverId, commands);
           return !wasPinned;
         }),
 
       deletePins: (serverId) =>
         runExclusively(async () => {
-          await storage.removeRecords([KEY_PREFIX + serverId]);
+          await storage.removeRecords([PINS_KEY_PREFIX + serverId]);
           setCommands(serverId, []);
         }),
     };

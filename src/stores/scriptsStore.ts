@@ -13,6 +13,7 @@ import { createUniqueScriptName } from '@/services/scripts/scriptName';
 import { UnreadableRecordError } from '@/services/storage/RecordStorage';
 import type { ScriptDraft, ScriptRepository } from '@/services/storage/ScriptRepository';
 import type { CloudLink, DraftJournal, Script, StoredText } from '@/services/storage/scriptSchema';
+import { insertByName, sortByName } from '@/utils/sortByName';
 import { UserFacingError } from '@/utils/UserFacingError';
 
 /** The cloud file that some content came from. */
@@ -76,7 +77,7 @@ export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
     }
 
     function publishScript(script: Script): Script {
-      set({ scripts: sortByName([...listOtherScripts(script.id), script]) });
+      set({ scripts: insertByName(listOtherScripts(script.id), script) });
       return script;
     }
 
@@ -106,7 +107,7 @@ export function createScriptsStore(repository: ScriptRepository): ScriptsStore {
         enqueue(async () => {
           try {
             set({ scripts: sortByName(await repository.listScripts()), loadStatus: 'ready' });
-            await repository.removeOrphanedTexts();
+            await repository.removeUnreferencedTexts(get().scripts);
           } catch {
             set({ loadStatus: 'failed' });
           }
@@ -187,10 +188,4 @@ function getContentFields(content: ScriptContent): Pick<Script, 'byteCount' | 'e
     synopsis: getScriptSynopsis(content.body),
     updatedAt: new Date().toISOString(),
   };
-}
-
-const nameCollator = new Intl.Collator('en', { numeric: true });
-
-function sortByName(scripts: Script[]): Script[] {
-  return scripts.sort((left, right) => nameCollator.compare(left.name, right.name));
 }

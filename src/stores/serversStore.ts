@@ -10,6 +10,8 @@ interface ServersState {
   loadServers: () => Promise<void>;
   getServer: (serverId: string) => Server | undefined;
   addServer: (server: Omit<Server, 'secretRef'>, secret: string | null) => Promise<void>;
+  /** Adds servers without secrets, and notifies subscribers once. After a failure, those already written stay. */
+  addServers: (servers: Omit<Server, 'secretRef'>[]) => Promise<void>;
   /** `secret` replaces the stored secret, `null` deletes it, and `undefined` keeps it. Ignores a deleted server. */
   updateServer: (
     serverId: string,
@@ -37,6 +39,18 @@ export function createServersStore(repository: ServerRepository): ServersStore {
       runExclusively(async () => {
         const storedServer = await repository.writeServer({ ...server, secretRef: undefined }, secret);
         set({ servers: [...get().servers, storedServer] });
+      }),
+
+    addServers: (servers) =>
+      runExclusively(async () => {
+        const storedServers: Server[] = [];
+        try {
+          for (const server of servers) {
+            storedServers.push(await repository.writeServer({ ...server, secretRef: undefined }));
+          }
+        } finally {
+          set({ servers: [...get().servers, ...storedServers] });
+        }
       }),
 
     updateServer: (serverId, changes, secret) =>

@@ -33,25 +33,38 @@ export async function collectTransferContent(stores: AppStores): Promise<Transfe
 /** Adds what is missing and changes nothing that exists, so an interrupted import can be repeated. */
 export async function importTransferContent(stores: AppStores, content: TransferContent): Promise<ImportSummary> {
   content.scripts.forEach(validateScript);
-  const { getServer, addServer } = stores.servers.getState();
-  const summary = { serverCount: 0, scriptCount: 0, skippedCount: 0 };
+  const { getServer, addServers } = stores.servers.getState();
+  const newServersById = new Map(
+    content.servers.filter(({ id }) => !getServer(id)).map((server) => [server.id, server]),
+  );
+  await addServers([...newServersById.values()]);
+  const serverCount = newServersById.size;
+  const scriptCount = await importScripts(stores, content.scripts);
+  const skippedCount = content.servers.length + content.scripts.length - serverCount - scriptCount;
+  return { serverCount, scriptCount, skippedCount };
+}
 
-  for (const server of content.servers) {
-    const isNew = !getServer(server.id);
-    if (isNew) await addServer(server, null);
-    summary[isNew ? 'serverCount' : 'skippedCount'] += 1;
-  }
-
+/** Resolves to the number of scripts that were added. */
+async function importScripts(stores: AppStores, scripts: TransferScript[]): Promise<number> {
   await loadScripts(stores);
   // Each stored script stands for at most one of the file, so that a script and its duplicate both arrive.
-  let unmatchedScripts = stores.scripts.getState().scripts;
-  for (const script of content.scripts) {
-    const match = await findEqualScript(stores, unmatchedScripts, script);
-    if (match) unmatchedScripts = unmatchedScripts.filter((candidate) => candidate !== match);
-    else await stores.scripts.getState().createScript(script);
-    summary[match ? 'skippedCount' : 'scriptCount'] += 1;
+  const unmatchedScriptsByName = new Map<string, Set<Script>>();
+  for (const script of stores.scripts.getState().scripts) {
+    const name = getOriginalName(script.name);
+    unmatchedScriptsByName.set(name, (unmatchedScriptsByName.get(name) ?? new Set<Script>()).add(script));
   }
-  return summary;
+  let addedCount = 0;
+  for (const script of scripts) {
+    const candidates = unmatchedScriptsByName.get(getOriginalName(script.name)) ?? new Set<Script>();
+    const match = await findScriptWithBody(stores, candidates, script.body);
+    if (match) {
+      candidates.delete(match);
+    } else {
+      await stores.scripts.getState().createScript(script);
+      addedCount += 1;
+    }
+  }
+  return addedCount;
 }
 
 async function loadScripts({ scripts }: AppStores): Promise<void> {
@@ -71,21 +84,20 @@ function validateScript(script: TransferScript): void {
   }
 }
 
-/** Also finds a script that an earlier import stored under a suffixed name, such as `Report (2).ps1`. */
-async function findEqualScript(
+async function findScriptWithBody(
   stores: AppStores,
-  candidates: Script[],
-  { name, body }: TransferScript,
+  candidates: Set<Script>,
+  body: string,
 ): Promise<Script | undefined> {
   const { readScript } = stores.scripts.getState();
-  const originalName = getOriginalName(name);
-  for (const candidate of candidates.filter((script) => getOriginalName(script.name) === originalName)) {
+  for (const candidate of candidates) {
     const stored = await readScript(candidate.id).catch(() => null);
     if (stored?.body === body) return candidate;
   }
   return undefined;
 }
 
+/** An earlier import may have stored a script under a suffixed name, such as `Report (2).ps1`. */
 function getOriginalName(name: string): string {
   return name.replace(/ \(\d{1,3}\)(?=\.\w+$)/, '').toLowerCase();
 }

@@ -5,10 +5,11 @@ import type { RecordStorage } from '@/services/storage/RecordStorage';
 
 import { commandModulesSchema, type CommandModules } from './queryServerCommands';
 
+export const SERVER_COMMANDS_KEY_PREFIX = 'server-commands:';
 const RECENT_NAMES_KEY = 'recent-commands';
 const recentNamesSchema = z.array(z.string());
 
-const getServerPrefix = (serverId: string): string => `server-commands:${serverId}:`;
+const getServerPrefix = (serverId: string): string => `${SERVER_COMMANDS_KEY_PREFIX}${serverId}:`;
 const getModulesKey = (serverId: string): string => `${getServerPrefix(serverId)}modules`;
 const getMetadataKey = (serverId: string, name: string): string =>
   `${getServerPrefix(serverId)}metadata:${name.toLowerCase()}`;

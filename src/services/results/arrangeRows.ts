@@ -1,9 +1,10 @@
+import { createSortKey } from '@/utils/sortByName';
+
 import type { Cell, TableColumn } from './ResultTable';
 
 type SortKey = number | string | null;
 
 const DECIMAL_NUMBER = /^-?\d+(\.\d+)?$/;
-const DIGIT_RUN_WIDTH = 20;
 
 function getSortKey(cell: Cell, text: string): SortKey {
   if (text === '') return null;
@@ -11,8 +12,7 @@ function getSortKey(cell: Cell, text: string): SortKey {
   if (typeof cell === 'object' && cell?.order !== undefined) return cell.order;
   // Import-Csv returns numbers as strings.
   if (typeof cell === 'string' && DECIMAL_NUMBER.test(text)) return Number(text);
-  // Padding puts disk2 before disk10. Intl.Collator would call into native code for each comparison on Hermes.
-  return text.toLowerCase().replace(/\d+/g, (digits) => digits.padStart(DIGIT_RUN_WIDTH, '0'));
+  return createSortKey(text);
 }
 
 /** Returns row indexes. Empty cells come last in both directions, and equal cells keep their order. */

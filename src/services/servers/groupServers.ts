@@ -1,3 +1,5 @@
+import { compareSortKeys, createSortKey, sortByName } from '@/utils/sortByName';
+
 import type { Server } from '../storage/serverSchema';
 
 export interface ServerGroup {
@@ -5,8 +7,6 @@ export interface ServerGroup {
   name?: string;
   servers: Server[];
 }
-
-const collator = new Intl.Collator(undefined, { numeric: true, sensitivity: 'base' });
 
 export function filterServers(servers: Server[], searchText: string): Server[] {
   const term = searchText.trim().toLowerCase();
@@ -18,7 +18,7 @@ export function filterServers(servers: Server[], searchText: string): Server[] {
 /** Sorts groups and their servers by name. Group names that differ only in case are one group. */
 export function groupServers(servers: Server[]): ServerGroup[] {
   const groups = new Map<string | undefined, ServerGroup>();
-  for (const server of [...servers].sort((first, second) => collator.compare(first.name, second.name))) {
+  for (const server of sortByName(servers)) {
     const key = server.group?.toLowerCase();
     const group = groups.get(key) ?? { name: server.group, servers: [] };
     group.servers.push(server);
@@ -27,6 +27,6 @@ export function groupServers(servers: Server[]): ServerGroup[] {
   return [...groups.values()].sort(
     (first, second) =>
       Number(first.name === undefined) - Number(second.name === undefined) ||
-      collator.compare(first.name ?? '', second.name ?? ''),
+      compareSortKeys(createSortKey(first.name ?? ''), createSortKey(second.name ?? '')),
   );
 }

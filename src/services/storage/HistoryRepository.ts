@@ -3,10 +3,11 @@ import { z } from 'zod';
 
 import { HISTORY_CHUNK_LENGTH, MAX_HISTORY_ENTRIES, MAX_INLINE_HISTORY_LENGTH } from '@/constants/limits';
 
-import { UnreadableRecordError, type RecordStorage } from './RecordStorage';
+import { getOwnerId, UnreadableRecordError, type RecordStorage } from './RecordStorage';
 
 const LIST_KEY_PREFIX = 'history:';
 const CHUNK_KEY_PREFIX = 'history-command:';
+export const HISTORY_KEY_PREFIXES = [LIST_KEY_PREFIX, CHUNK_KEY_PREFIX];
 
 /** A ScriptArgument other than a secure string. */
 const storedArgumentSchema = z.discriminatedUnion('kind', [
@@ -50,7 +51,9 @@ export class HistoryRepository {
   constructor(private readonly storage: RecordStorage) {}
 
   listEntries(serverId: string): Promise<HistoryEntry[]> {
-    return this.runExclusively(() => this.readList(serverId));
+    const entries = this.runExclusively(() => this.readList(serverId));
+    this.runExclusively(() => this.removeUnreferencedChunks(serverId)).catch(() => undefined);
+    return entries;
   }
 
   async readCommand(entry: HistoryEntry): Promise<string> {
@@ -69,7 +72,7 @@ export class HistoryRepository {
       const entries = [await this.writeLongCommand(entry), ...(await this.readList(entry.serverId))];
       const droppedEntries = entries.splice(MAX_HISTORY_ENTRIES);
       await this.storage.writeRecord(LIST_KEY_PREFIX + entry.serverId, entries);
-      await this.storage.removeRecords(droppedEntries.flatMap(listChunkKeys));
+      await this.storage.removeUnreferencedRecords(droppedEntries.flatMap(listChunkKeys));
       return entries;
     });
   }
@@ -86,17 +89,39 @@ export class HistoryRepository {
   }
 
   clearEntries(serverId: string): Promise<void> {
-    return this.removeByKeyPrefixes([LIST_KEY_PREFIX + serverId, CHUNK_KEY_PREFIX + serverId]);
+    return this.removeListsAndChunks(LIST_KEY_PREFIX + serverId, CHUNK_KEY_PREFIX + serverId);
   }
 
   clearAllEntries(): Promise<void> {
-    return this.removeByKeyPrefixes([LIST_KEY_PREFIX, CHUNK_KEY_PREFIX]);
+    return this.removeListsAndChunks(LIST_KEY_PREFIX, CHUNK_KEY_PREFIX);
   }
 
-  private removeByKeyPrefixes(keyPrefixes: string[]): Promise<void> {
+  /** Completes an interrupted clearing. Must not overlap `addEntry`. */
+  removeOrphanedChunks(): Promise<void> {
+    return this.storage.removeOrphanedRecords(LIST_KEY_PREFIX, [CHUNK_KEY_PREFIX]);
+  }
+
+  private removeListsAndChunks(listKeyPrefix: string, chunkKeyPrefix: string): Promise<void> {
     return this.runExclusively(async () => {
-      for (const keyPrefix of keyPrefixes) await this.storage.removeRecords(await this.storage.listKeys(keyPrefix));
+      const [listKeys, chunkKeys] = await Promise.all([
+        this.storage.listKeys(listKeyPrefix),
+        this.storage.listKeys(chunkKeyPrefix),
+      ]);
+      await this.storage.removeRecords(listKeys);
+      await this.storage.removeUnreferencedRecords(chunkKeys);
     });
+  }
+
+  /** Cleans up after an interrupted `addEntry`. Doing so at launch would read every server's list. */
+  private async removeUnreferencedChunks(serverId: string): Promise<void> {
+    const keyPrefix = `${CHUNK_KEY_PREFIX}${serverId}:`;
+    const chunkKeys = await this.storage.listKeys(keyPrefix);
+    if (chunkKeys.length === 0) return;
+    // A text search also protects the chunks of a list that no longer passes its schema.
+    const listText = await this.storage.readRecordText(LIST_KEY_PREFIX + serverId);
+    await this.storage.removeUnreferencedRecords(
+      chunkKeys.filter((key) => !listText?.includes(getOwnerId(key, keyPrefix))),
+    );
   }
 
   private async readList(serverId: string): Promise<HistoryEntry[]> {

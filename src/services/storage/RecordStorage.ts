@@ -23,6 +23,7 @@ export class UnreadableRecordError extends UserFacingError {
 /** JSON records over a KeyValueStore. Every read passes a schema, and an unreadable value is never discarded. */
 export class RecordStorage {
   private readonly unreadableValues = new Map<string, string>();
+  private pendingKeyListing: Promise<readonly string[]> | null = null;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -51,9 +52,17 @@ export class RecordStorage {
     return this.store.getItem(key);
   }
 
+  /** Returns the stored JSON texts by key, in one call to the store. */
+  async readRecordTexts(keys: string[]): Promise<Map<string, string | null>> {
+    return new Map(await this.store.multiGet(keys));
+  }
+
+  /** Reads every key of the store, so it must not run for each write. Calls that overlap share one listing. */
   async listKeys(keyPrefix: string): Promise<string[]> {
-    const keys = await this.store.getAllKeys();
-    return keys.filter((key) => key.startsWith(keyPrefix));
+    this.pendingKeyListing ??= this.store.getAllKeys().finally(() => {
+      this.pendingKeyListing = null;
+    });
+    return (await this.pendingKeyListing).filter((key) => key.startsWith(keyPrefix));
   }
 
   writeRecord(key: string, value: unknown): Promise<void> {
@@ -69,6 +78,8 @@ export class RecordStorage {
       await this.store.multiSet(entries);
     } catch (cause) {
       throw new StorageWriteError(cause);
+    } finally {
+      this.pendingKeyListing = null;
     }
   }
 
@@ -78,8 +89,29 @@ export class RecordStorage {
       await this.store.multiRemove(keys);
     } catch (cause) {
       throw new StorageWriteError(cause);
+    } finally {
+      this.pendingKeyListing = null;
     }
     for (const key of keys) this.unreadableValues.delete(key);
+  }
+
+  /** For records that an operation has left unreferenced. It has taken effect, so a failure here is not its failure. */
+  removeUnreferencedRecords(keys: string[]): Promise<void> {
+    return this.removeRecords(keys).catch(() => undefined);
+  }
+
+  /**
+   * Removes the records that an interrupted creation or deletion left without an owner. An owner's key is
+   * `ownerKeyPrefix` and an id. A dependent key is one of `dependentKeyPrefixes`, that id, and optionally `:` and more.
+   */
+  async removeOrphanedRecords(ownerKeyPrefix: string, dependentKeyPrefixes: string[]): Promise<void> {
+    const keys = await this.listKeys('');
+    const ownerKeys = new Set(keys.filter((key) => key.startsWith(ownerKeyPrefix)));
+    await this.removeUnreferencedRecords(
+      dependentKeyPrefixes.flatMap((keyPrefix) =>
+        keys.filter((key) => key.startsWith(keyPrefix) && !ownerKeys.has(ownerKeyPrefix + getOwnerId(key, keyPrefix))),
+      ),
+    );
   }
 
   private parseRecord<Value>(key: string, text: string, schema: ZodType<Value>): Value | undefined {
@@ -98,6 +130,11 @@ export class RecordStorage {
     await this.store.multiSet([[`${PRESERVED_KEY_PREFIX}${key}:${Date.now()}`, text]]);
     this.unreadableValues.delete(key);
   }
+}
+
+/** Returns the segment of `key` that follows `keyPrefix`. */
+export function getOwnerId(key: string, keyPrefix: string): string {
+  return key.slice(keyPrefix.length).split(':', 1)[0] ?? '';
 }
 
 function serializeRecord(key: string, value: unknown): [string, string] {

@@ -3,8 +3,15 @@ import { z } from 'zod';
 import { MAX_STORED_VALUE_BYTES } from '@/constants/limits';
 
 import { normalizeLineEndings } from '../scripts/lineEndings';
-import { type RecordStorage, UnreadableRecordError } from './RecordStorage';
-import { type DraftJournal, draftSchema, type Script, scriptSchema, type StoredText, type TextChange } from './scriptSchema';
+import { getOwnerId, type RecordStorage, UnreadableRecordError } from './RecordStorage';
+import {
+  type DraftJournal,
+  draftSchema,
+  type Script,
+  scriptSchema,
+  type StoredText,
+  type TextChange,
+} from './scriptSchema';
 
 const SCRIPT_KEY_PREFIX = 'script:';
 /** The keys of bodies and drafts continue with the script's id. */
@@ -46,20 +53,19 @@ export class ScriptRepository {
     const bodyKey = getBodyKey(fields.id);
     const script = { ...fields, ...(await this.writeChunks(bodyKey, body, previous)) };
     await this.writeScript(script);
-    if (previous) await this.removeUnreferencedRecords(listChunkKeys(bodyKey, previous));
+    if (previous) await this.records.removeUnreferencedRecords(listChunkKeys(bodyKey, previous));
     return script;
   }
 
   async deleteScript(scriptId: string): Promise<void> {
     await this.records.removeRecords([getScriptKey(scriptId)]);
-    await this.removeUnreferencedRecords(await this.records.listKeys(TEXT_KEY_PREFIX + scriptId));
+    await this.records.removeUnreferencedRecords(await this.records.listKeys(TEXT_KEY_PREFIX + scriptId));
   }
 
   async readDraft(script: Script): Promise<ScriptDraft | null> {
     const draftKey = getDraftKey(script.id);
     const draft = await this.records.readRecord(draftKey, draftSchema);
-    // A save that was interrupted before it removed the draft leaves changes to a body that no longer exists.
-    if (!draft || (!draft.snapshot && draft.contentVersion !== script.contentVersion)) return null;
+    if (!draft || isDraftObsolete(draft, script)) return null;
     const baseText = draft.snapshot
       ? await this.readChunks(draftKey, draft.snapshot)
       : normalizeLineEndings(await this.readBody(script));
@@ -74,30 +80,55 @@ export class ScriptRepository {
   /** Returns the snapshot, for later journals to refer to. */
   async writeDraftSnapshot({ id, contentVersion }: Script, { text, savedAt }: ScriptDraft): Promise<StoredText> {
     const draftKey = getDraftKey(id);
-    const previous = await this.records.readRecord(draftKey, draftSchema).catch((error: unknown) => {
-      // RecordStorage preserves a damaged record before it is overwritten.
-      if (error instanceof UnreadableRecordError) return null;
-      throw error;
-    });
+    const previous = await this.readReplaceableJournal(id);
     const snapshot = await this.writeChunks(draftKey, text, previous?.snapshot ?? undefined);
     await this.writeDraftJournal(id, { contentVersion, snapshot, changes: [] }, savedAt);
-    if (previous?.snapshot) await this.removeUnreferencedRecords(listChunkKeys(draftKey, previous.snapshot));
+    if (previous?.snapshot) await this.records.removeUnreferencedRecords(listChunkKeys(draftKey, previous.snapshot));
     return snapshot;
   }
 
   async deleteDraft(scriptId: string): Promise<void> {
     const draftKey = getDraftKey(scriptId);
+    const journal = await this.readReplaceableJournal(scriptId);
     await this.records.removeRecords([draftKey]);
-    await this.removeUnreferencedRecords(await this.records.listKeys(draftKey));
+    if (journal?.snapshot) await this.records.removeUnreferencedRecords(listChunkKeys(draftKey, journal.snapshot));
   }
 
-  /** Removes the texts that an interrupted creation or deletion left without a script. */
-  async removeOrphanedTexts(): Promise<void> {
-    const scriptKeys = new Set(await this.records.listKeys(SCRIPT_KEY_PREFIX));
-    const textKeys = await this.records.listKeys(TEXT_KEY_PREFIX);
-    await this.removeUnreferencedRecords(
-      textKeys.filter((key) => !scriptKeys.has(getScriptKey(key.split(':')[1] ?? ''))),
-    );
+  /** Removes what interrupted writes left behind. The texts of a damaged script or draft are kept. */
+  async removeUnreferencedTexts(readableScripts: Script[]): Promise<void> {
+    const [textKeys] = await Promise.all([
+      this.records.listKeys(TEXT_KEY_PREFIX),
+      this.records.removeOrphanedRecords(SCRIPT_KEY_PREFIX, [TEXT_KEY_PREFIX]),
+    ]);
+    const keysByScriptId = new Map<string, string[]>();
+    for (const key of textKeys) {
+      const scriptId = getOwnerId(key, TEXT_KEY_PREFIX);
+      keysByScriptId.set(scriptId, [...(keysByScriptId.get(scriptId) ?? []), key]);
+    }
+    for (const script of readableScripts) {
+      const storedKeys = keysByScriptId.get(script.id) ?? [];
+      if (storedKeys.length <= script.chunkCount) continue;
+      const referencedKeys = await this.listReferencedKeys(script).catch(() => storedKeys);
+      await this.records.removeUnreferencedRecords(storedKeys.filter((key) => !referencedKeys.includes(key)));
+    }
+  }
+
+  private async listReferencedKeys(script: Script): Promise<string[]> {
+    const bodyKeys = listChunkKeys(getBodyKey(script.id), script);
+    const draftKey = getDraftKey(script.id);
+    const journal = await this.records.readRecord(draftKey, draftSchema);
+    if (!journal || isDraftObsolete(journal, script)) return bodyKeys;
+    return [...bodyKeys, draftKey, ...(journal.snapshot ? listChunkKeys(draftKey, journal.snapshot) : [])];
+  }
+
+  /** Returns `null` for a damaged record too, which RecordStorage preserves before it is overwritten. */
+  private async readReplaceableJournal(scriptId: string): Promise<DraftJournal | null> {
+    try {
+      return await this.records.readRecord(getDraftKey(scriptId), draftSchema);
+    } catch (error) {
+      if (error instanceof UnreadableRecordError) return null;
+      throw error;
+    }
   }
 
   private async readChunks(textKey: string, storedText: StoredText): Promise<string> {
@@ -121,11 +152,11 @@ export class ScriptRepository {
     );
     return storedText;
   }
+}
 
-  /** The operation has already taken effect, so a failure here must not report it as failed. */
-  private removeUnreferencedRecords(keys: string[]): Promise<void> {
-    return this.records.removeRecords(keys).catch(() => undefined);
-  }
+/** A save that was interrupted before it removed the draft leaves changes to a body that no longer exists. */
+function isDraftObsolete({ snapshot, contentVersion }: DraftJournal, script: Script): boolean {
+  return !snapshot && contentVersion !== script.contentVersion;
 }
 
 function applyTextChanges(text: string, changes: TextChange[]): string {

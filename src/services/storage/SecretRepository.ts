@@ -69,10 +69,11 @@ export class SecretRepository {
 
   /** Must run before any secret is written, because a secret is briefly unreferenced during `replaceSecret`. */
   async deleteOrphanedSecrets(): Promise<void> {
-    for (const { secretRef, ownerKey } of await this.storage.readRecords(KEY_PREFIX, indexEntrySchema)) {
+    const entries = await this.storage.readRecords(KEY_PREFIX, indexEntrySchema);
+    const ownerTexts = await this.storage.readRecordTexts(entries.map(({ ownerKey }) => ownerKey));
+    for (const { secretRef, ownerKey } of entries) {
       // A text search also protects the secret of an owner that no longer passes its schema.
-      const ownerText = await this.storage.readRecordText(ownerKey);
-      if (!ownerText?.includes(secretRef)) await this.releaseSecret(secretRef);
+      if (!ownerTexts.get(ownerKey)?.includes(secretRef)) await this.releaseSecret(secretRef);
     }
   }
 

@@ -39,6 +39,11 @@ export class ServerRepository {
     await this.secrets.releaseSecret(server.secretRef);
   }
 
+  /** Completes an interrupted deletion. Each of `keyPrefixes` continues with a server's id. */
+  removeOrphanedRecords(keyPrefixes: string[]): Promise<void> {
+    return this.storage.removeOrphanedRecords(KEY_PREFIX, keyPrefixes);
+  }
+
   private async writeRecord(server: Server): Promise<Server> {
     const validServer = serverSchema.parse(server);
     await this.storage.writeRecord(KEY_PREFIX + server.id, validServer);

@@ -33,7 +33,7 @@ export function createReferenceStore(services: ReferenceContext['services'], sto
           return await change();
         } finally {
           setState(await readStoredIndex(repository));
-          // The change itself has succeeded or failed by now. The next change deletes whatever remains.
+          // The change itself has succeeded or failed by now. The next change or launch deletes whatever remains.
           await repository.deleteUnownedTopicSets().catch(() => undefined);
         }
       });
@@ -59,6 +59,7 @@ export function createReferenceStore(services: ReferenceContext['services'], sto
           } catch {
             setState({ isLoaded: true, downloadError: 'The saved reference could not be read. Restart the app.' });
           }
+          await repository.deleteUnownedTopicSets().catch(() => undefined);
         }),
 
       readTopic: async (name) => {
