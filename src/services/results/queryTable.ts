@@ -29,7 +29,7 @@ const rowSchema = z.object({
 });
 
 /** The column that identifies a row to the user. */
-export const NAME_COLUMN = /^(Process)?Name$/;
+export const NAME_COLUMN = /^(Process|Full)?Name$/;
 /** A phone shows about this many columns without scrolling. */
 const VISIBLE_COLUMN_COUNT = 3;
 

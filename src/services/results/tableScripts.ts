@@ -107,6 +107,36 @@ function Get-DefaultColumn($Object, $OwnNames, $AllNames) {
 }
 `;
 
+/** `Select-Object` returns a copy of the type `Selected.*`. It has a target if its properties identify the original. */
+const GET_ROW_TARGET = String.raw`
+function Get-RowTarget($Object) {
+    # On another computer, the same id, name or path means something else.
+    if ($Object.PSComputerName -or $Object.MachineName -notin $null, '.', [Environment]::MachineName) { return $null }
+    $typeNames = $Object.PSTypeNames
+    if ($typeNames -contains 'System.ServiceProcess.ServiceController' -or
+        $typeNames -contains 'Microsoft.Management.Infrastructure.CimInstance#Win32_Service') {
+        return @{ kind = 'service'; name = "$($Object.Name)" }
+    }
+    if ($typeNames -match '^(Selected\.)?System\.Diagnostics\.Process$' -and $Object.Id -is [int]) {
+        # The id of a process that has exited can belong to a new process.
+        $current = Get-Process -Id $Object.Id -ErrorAction Ignore
+        $isSameProcess = $null -ne $current -and $current.ProcessName -in $Object.ProcessName, $Object.Name
+        if ($isSameProcess -or $Object -is [System.Diagnostics.Process]) {
+            return @{ kind = 'process'; id = $Object.Id; hasExited = -not $isSameProcess; isOwnSession = $Object.Id -eq $PID }
+        }
+    }
+    if ($typeNames -match '^(Selected\.)?System\.IO\.(File|Directory)Info$' -and $Object.FullName) {
+        # A path can resolve to another item: PowerShell reads a backslash in a Linux file name as a separator.
+        $item = $null
+        try { $item = Get-Item -LiteralPath $Object.FullName -Force -ErrorAction Stop } catch { }
+        if ($item.FullName -ceq $Object.FullName) {
+            return @{ kind = if ($item.PSIsContainer) { 'directory' } else { 'file' }; path = $item.FullName }
+        }
+    }
+    $null
+}
+`;
+
 /** Writes `null` when the result is no longer retained. */
 export const READ_TABLE_SCRIPT = String.raw`
 param([int] $ResultId, [string] $Script, [string[]] $ColumnNames)
@@ -158,6 +188,7 @@ export const READ_ROW_SCRIPT = String.raw`
 param([int] $ResultId, [string] $Script, [int] $RowIndex)
 ${READ_OBJECTS}
 ${CONVERT_TO_COLUMN}
+${GET_ROW_TARGET}
 $object = $objects[$RowIndex]
 $names = [System.Collections.Generic.List[string]]::new()
 $values = [System.Collections.Generic.List[object]]::new()
@@ -169,26 +200,9 @@ foreach ($property in $object.PSObject.Properties) {
     $values.Add($value)
 }
 
-# An object from another computer has no target, because the same id, name or path means something else here.
-$typeNames = $object.PSTypeNames
-$isLocal = -not $object.PSComputerName -and $object.MachineName -in $null, '.', [Environment]::MachineName
-$target = if (-not $isLocal) { $null }
-elseif ($typeNames -contains 'System.ServiceProcess.ServiceController') { @{ kind = 'service'; name = "$($object.Name)" } }
-elseif ($typeNames -contains 'Microsoft.Management.Infrastructure.CimInstance#Win32_Service') {
-    @{ kind = 'service'; name = "$($object.Name)" }
-}
-elseif ($object -is [System.Diagnostics.Process]) {
-    # The id of a process that has exited can belong to a new process.
-    $current = Get-Process -Id $object.Id -ErrorAction Ignore
-    $hasExited = $null -eq $current -or $current.ProcessName -ne $object.ProcessName
-    @{ kind = 'process'; id = $object.Id; hasExited = $hasExited; isOwnSession = $object.Id -eq $PID }
-}
-elseif ($object -is [System.IO.FileInfo]) { @{ kind = 'file'; path = $object.FullName } }
-elseif ($object -is [System.IO.DirectoryInfo]) { @{ kind = 'directory'; path = $object.FullName } }
-
 ConvertTo-Json -Compress -Depth 4 @{
     names = $names
     cells = (ConvertTo-Column 'Value' $values ${MAX_PROPERTY_LENGTH}).cells
-    target = $target
+    target = Get-RowTarget $object
 }
 `;

@@ -117,15 +117,18 @@ $cpuSecondsById = @{}
 Get-Process | ForEach-Object { $cpuSecondsById[$_.Id] = $_.CPU }
 Start-Sleep -Seconds 1
 
-Get-Process | ForEach-Object {
-    $cpuSeconds = $_.CPU - $cpuSecondsById[$_.Id]
-    [pscustomobject]@{
-        Name       = $_.ProcessName
-        Id         = $_.Id
-        CpuPercent = [math]::Round(100 * $cpuSeconds / [Environment]::ProcessorCount, 1)
-        MemoryMB   = [math]::Round($_.WorkingSet64 / 1MB)
+$cpuColumn = @{
+    Name       = 'CpuPercent'
+    Expression = {
+        $cpuSeconds = $_.CPU - $cpuSecondsById[$_.Id]
+        [math]::Round(100 * $cpuSeconds / [Environment]::ProcessorCount, 1)
     }
-} | Sort-Object $SortBy -Descending | Select-Object -First $Count
+}
+$memoryColumn = @{ Name = 'MemoryMB'; Expression = { [math]::Round($_.WorkingSet64 / 1MB) } }
+
+Get-Process | Select-Object Name, Id, $cpuColumn, $memoryColumn |
+    Sort-Object $SortBy -Descending |
+    Select-Object -First $Count
 `,
   },
   {
@@ -144,7 +147,7 @@ $sizeColumn = @{ Name = 'SizeMB'; Expression = { [math]::Round($_.Length / 1MB, 
 
 Get-ChildItem -LiteralPath $directory.FullName -File -Recurse -Force -ErrorAction SilentlyContinue |
     Sort-Object Length -Descending |
-    Select-Object -First $Count -Property $sizeColumn, LastWriteTime, FullName
+    Select-Object -First $Count -Property $sizeColumn, FullName, LastWriteTime
 `,
   },
   {

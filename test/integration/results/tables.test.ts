@@ -1,9 +1,9 @@
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { MAX_RETAINED_OBJECTS } from '@/constants/limits';
-import { quoteArgument } from '@/powershell/quoteArgument';
+import { quoteArgument, quoteString } from '@/powershell/quoteArgument';
 import { sortRows } from '@/services/results/arrangeRows';
 import { listRowActions, type RowAction } from '@/services/results/listRowActions';
 import { queryColumn, queryRow, queryTable } from '@/services/results/queryTable';
@@ -120,6 +120,36 @@ describe('actions', () => {
     );
 
     expect([existsSync(targetPath), existsSync(otherPath)]).toEqual([false, true]);
+  });
+
+  // PowerShell reads a backslash as a separator on Linux too, so the command would delete units/old.
+  it('offers none for a file whose path PowerShell resolves to another file', async () => {
+    mkdirSync(path.join(directory, 'units'));
+    for (const name of ['units/old', 'units\\old']) writeFileSync(path.join(directory, name), '');
+
+    const command = `[IO.DirectoryInfo]::new(${quoteString(directory)}).GetFiles('units*')`;
+
+    expect(await getActionCommand(command, 0, 'Delete')).toBe('');
+  });
+
+  it.each([
+    ['Get-Item /etc/passwd | Select-Object Length, FullName', { kind: 'file', path: '/etc/passwd' }],
+    ['Get-Item /etc | Select-Object FullName', { kind: 'directory', path: '/etc' }],
+    ['Get-Process -Id $PID | Select-Object Name, Id', { kind: 'process', hasExited: false, isOwnSession: true }],
+  ])('finds the object behind %s', async (command, expectedTarget) => {
+    const table = await openTable(command);
+
+    expect((await table.readRow(0)).target).toMatchObject(expectedTarget);
+  });
+
+  it.each([
+    'Get-Item /etc/passwd | Select-Object Name',
+    'Get-Process -Id $PID | Select-Object Id',
+    `Get-Process -Id $PID | Select-Object Name, @{ Name = 'Id'; Expression = { $_.Parent.Id } }`,
+  ])('offers none when %s does not identify the object', async (command) => {
+    const table = await openTable(command);
+
+    expect((await table.readRow(0)).target).toBeNull();
   });
 
   it('stops only the chosen one of two processes with the same name', async () => {
