@@ -33,6 +33,8 @@ export const HISTORY_CHUNK_LENGTH = 200_000;
 /** The pause in typing after which the server is asked for completions. */
 export const COMPLETION_DEBOUNCE_MS = 40;
 export const COMPLETION_TIMEOUT_MS = 10_000;
+/** A command that has waited this long behind a query says so. */
+export const BLOCKED_COMMAND_NOTICE_MS = 3000;
 export const MAX_COMPLETED_INPUT_LENGTH = 4000;
 export const MAX_SUGGESTIONS = 40;
 export const MAX_HISTORY_SUGGESTIONS = 2;

@@ -78,6 +78,8 @@ export interface RemoteSessionEvents {
   clear: () => void;
   /** The computer that `Enter-PSSession` entered, or `null` after `Exit-PSSession`. */
   enteredComputer: (computerName: string | null) => void;
+  /** `queries` became null or available because the language mode differs. */
+  queriesChanged: () => void;
   /** A question for the user. `null` withdraws the open one. */
   prompt: (prompt: SessionPrompt | null) => void;
   /** The user trusted the key of the server or of a jump host. Emitted before authentication. */

@@ -203,6 +203,17 @@ describe('account lockout', () => {
     expect(fixture.listSentSecrets()).toEqual([REFUSED_PASSWORD]);
   });
 
+  it('asks in the Console of another server for a password that a run was refused with', async () => {
+    const fixture = await createFixture(repeatServer(2), REFUSED_PASSWORD);
+    await fixture.multiRun.startRun({ kind: 'command', command: 'Get-Date' }, fixture.servers.slice(1));
+
+    const pendingSession = fixture.stores.sessions.getState().connect(fixture.firstServerId);
+    await fixture.answerSecretPrompt(null);
+    await pendingSession;
+
+    expect(fixture.listSentSecrets()).toEqual([REFUSED_PASSWORD]);
+  });
+
   it('asks for each server when the user does not share a typed password', async () => {
     const fixture = await createFixture(repeatServer(2), null);
 

@@ -133,7 +133,7 @@ export class SessionController {
       if (signal.aborted) return IDLE_SESSION;
       const failedHop = route.find((hop) => hop.server.id === (failure.jumpServer ?? server).id);
       const wasRefused = failure.kind === 'passwordWithheld' ? failure.wasRefused : failure.kind === 'signInRefused';
-      if (wasRefused && failedHop) signIns.recordRefusal(failedHop);
+      if (wasRefused && failedHop) signIns.recordRefusal(failedHop, batch);
       this.dispatch({ type: 'connectFailed', failure });
     }
     return this.session;
@@ -159,6 +159,8 @@ export class SessionController {
       this.scheduleFlush();
     });
     remote.on('enteredComputer', (computerName) => this.dispatch({ type: 'computerEntered', computerName }));
+    // The session itself is unchanged. Publishing it makes the subscribers read `queries` again.
+    remote.on('queriesChanged', () => this.options.onSessionChange(this.session));
     remote.on('hostKeyTrusted', (serverId, trustedHostKey) => {
       servers.getState().updateServer(serverId, { trustedHostKey }).catch(onStorageError);
     });

@@ -17,6 +17,8 @@ export class SignInResolver {
   private readonly refusedSecretRefs = new Map<string, string | undefined>();
   /** The passwords that any server refused. A batch uses one again only after the user has typed it. */
   private readonly refusedCredentialKeys = new Set<string>();
+  /** The passwords that were refused in a batch, where servers share accounts. A single connection asks first too. */
+  private readonly batchRefusedCredentialKeys = new Set<string>();
 
   constructor(
     private readonly servers: ServersStore,
@@ -44,16 +46,19 @@ export class SignInResolver {
     return { server, ...secret };
   }
 
-  recordRefusal(signIn: SignIn): void {
+  recordRefusal(signIn: SignIn, batch?: SignInBatch): void {
     const { server } = signIn;
     this.refusedSecretRefs.set(server.id, server.secretRef);
-    if (server.authMethod === 'password') this.refusedCredentialKeys.add(getCredentialKey(signIn));
+    if (server.authMethod !== 'password') return;
+    this.refusedCredentialKeys.add(getCredentialKey(signIn));
+    if (batch) this.batchRefusedCredentialKeys.add(getCredentialKey(signIn));
   }
 
   /** A typed secret is stored only now that the server has accepted it. */
   async recordSuccess(signIn: SignIn): Promise<void> {
     const { server, secret, shouldRemember, isStored } = signIn;
     if (!isStored) this.refusedCredentialKeys.delete(getCredentialKey(signIn));
+    this.batchRefusedCredentialKeys.delete(getCredentialKey(signIn));
     if (shouldRemember) await this.servers.getState().updateServer(server.id, {}, secret);
   }
 
@@ -61,7 +66,7 @@ export class SignInResolver {
     const secret = await this.readStoredSecret(server);
     const wasRefused =
       (this.refusedSecretRefs.has(server.id) && this.refusedSecretRefs.get(server.id) === server.secretRef) ||
-      (secret !== null && batch?.wasRefused({ server, secret }));
+      (secret !== null && this.wasRefusedElsewhere({ server, secret }, batch));
     // Repeating a wrong password locks a domain account. A key may have been installed on the server since.
     const canUseStoredSecret = !wasRefused || server.authMethod === 'key';
     if (secret !== null && canUseStoredSecret) return { secret, shouldRemember: false, isStored: true };
@@ -69,6 +74,10 @@ export class SignInResolver {
     const askUser = (): Promise<EnteredSecret | null> =>
       this.prompts.getState().requestSecret(server, { wasRefused, canShare: batch !== undefined, signal });
     return batch ? batch.askUnlessShared(server, askUser) : askUser();
+  }
+
+  private wasRefusedElsewhere(hop: JumpHost, batch?: SignInBatch): boolean {
+    return batch ? batch.wasRefused(hop) : this.batchRefusedCredentialKeys.has(getCredentialKey(hop));
   }
 
   /** A locked or damaged keychain must not prevent connecting, because the user can type the secret. */

@@ -5,8 +5,8 @@ import { pollUntil } from '../support/pollUntil';
 
 /** What a RemoteSession and a PowerShellSession have in common. */
 interface RecordedSession extends Pick<RemoteSession, 'run' | 'runScript' | 'interrupt' | 'queries' | 'close'> {
-  on(name: 'stdout' | 'warning' | 'error', listener: (text: string) => void): unknown;
-  on(name: 'clear', listener: () => void): unknown;
+  on(name: 'stdout' | 'warning' | 'error' | 'info', listener: (text: string) => void): unknown;
+  on(name: 'clear' | 'queriesChanged', listener: () => void): unknown;
   on(name: 'progress', listener: (update: ProgressUpdate) => void): unknown;
   on(name: 'prompt', listener: (prompt: SessionPrompt | null) => void): unknown;
   on(name: 'enteredComputer', listener: (computerName: string | null) => void): unknown;

@@ -1,5 +1,6 @@
 import path from 'node:path';
 
+import { connectSshSession } from '../support/connectSshSession';
 import { findPowerShell } from '../support/findExecutable';
 import { setUpSharedSession } from './setUpSharedSession';
 
@@ -33,6 +34,15 @@ describe('Constrained Language Mode', () => {
 
   it('runs a script from a file', async () => {
     expect((await shared.recorder.runScript('Split-Path -Leaf $PSCommandPath')).lines).toEqual(['Disk_report.ps1']);
+  });
+
+  it('announces that its queries have become unavailable', async () => {
+    const session = await connectSshSession(shared.server);
+
+    await new Promise<void>((resolve) => session.on('queriesChanged', resolve));
+
+    expect(session.queries).toBeNull();
+    await session.close();
   });
 
   it('offers no queries', async () => {

@@ -72,6 +72,18 @@ describe('runQuery', () => {
     await pendingResult;
   });
 
+  it('says why a command that waits behind it has not started', async () => {
+    const controller = new AbortController();
+    const pendingNotice = new Promise<string>((resolve) => shared.recorder.session.on('info', resolve));
+    shared.recorder.runQuery('param() Start-Sleep 300', {}, controller.signal).catch(() => undefined);
+
+    const pendingResult = shared.recorder.run('"queued"');
+
+    expect(await pendingNotice).toContain('Not started yet');
+    controller.abort();
+    await pendingResult;
+  });
+
   it('lets Stop cancel a command that waits behind it', async () => {
     const controller = new AbortController();
     const pendingQuery = shared.recorder

@@ -1,7 +1,7 @@
 import { EventEmitter } from 'eventemitter3';
 import createLimiter from 'p-limit';
 
-import { MAX_SCRIPT_BYTES } from '@/constants/limits';
+import { BLOCKED_COMMAND_NOTICE_MS, MAX_SCRIPT_BYTES } from '@/constants/limits';
 import type { ByteStream } from '@/protocols/ByteStream';
 import { createHashtable, createList, getMember, getText } from '@/protocols/psrp/clixml/ClixmlValue';
 import type { HostCall } from '@/protocols/psrp/hostCalls';
@@ -20,6 +20,9 @@ import { PREPARE_RUNSPACE_SCRIPT } from './scripts/prepareRunspaceScript';
 import { RUN_QUERY_SCRIPT } from './scripts/runQueryScript';
 import { WARM_UP_SCRIPT } from './scripts/warmUpScript';
 
+const BLOCKED_COMMAND_NOTICE =
+  'Not started yet: the server is still busy with a suggestion, table or overview. Wait, or disconnect to cancel both.\n';
+
 /** Runs commands, scripts and queries, one at a time, in a PowerShell whose server mode is on `stream`. */
 export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
   private readonly connection: PsrpConnection;
@@ -32,6 +35,7 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
   private originalRunspaceId: string | null = null;
   private enteredComputerName: string | null = null;
   private nextResultId = 1;
+  private isQueryRunning = false;
   private commandController: AbortController | null = null;
   private execution: CommandExecution | null = null;
 
@@ -94,6 +98,10 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
 
     const controller = new AbortController();
     this.commandController = controller;
+    // The stop signal cannot end a query that is in a blocking .NET call, and the runspace runs one pipeline at a time.
+    const noticeTimer = setTimeout(() => {
+      if (this.isQueryRunning) this.emit('info', BLOCKED_COMMAND_NOTICE);
+    }, BLOCKED_COMMAND_NOTICE_MS);
     try {
       return await new Promise<CommandResult>((resolve, reject) => {
         // A command that still waits behind a query has nothing to stop on the server.
@@ -109,6 +117,7 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
       if (error instanceof SessionError) return { status: 'unknown' };
       throw error;
     } finally {
+      clearTimeout(noticeTimer);
       this.commandController = null;
     }
   }
@@ -138,7 +147,9 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
     const { output } = await this.connection.invokeScript(PREPARE_RUNSPACE_SCRIPT);
     const [languageMode, processId, computerName = ''] = getText(output).split(',');
     const runspaceId = `${processId}@${computerName}`;
+    const hadOutputModule = this.hasOutputModule;
     this.hasOutputModule = languageMode === 'FullLanguage';
+    if (this.hasOutputModule !== hadOutputModule) this.emit('queriesChanged');
     this.originalRunspaceId ??= runspaceId;
 
     const enteredComputerName = runspaceId === this.originalRunspaceId ? null : computerName || 'remote session';
@@ -151,13 +162,12 @@ export class PowerShellSession extends EventEmitter<PowerShellSessionEvents> {
     const encodedParameters = createHashtable(
       Object.entries(parameters).map(([name, value]) => [name, Array.isArray(value) ? createList(value) : value]),
     );
-    const resultPromise = this.runExclusively(() =>
-      this.connection.invokeScript(
-        RUN_QUERY_SCRIPT,
-        { PoshdeckQuery: script, PoshdeckParameters: encodedParameters },
-        signal,
-      ),
-    );
+    const resultPromise = this.runExclusively(() => {
+      this.isQueryRunning = true;
+      return this.connection
+        .invokeScript(RUN_QUERY_SCRIPT, { PoshdeckQuery: script, PoshdeckParameters: encodedParameters }, signal)
+        .finally(() => (this.isQueryRunning = false));
+    });
     const { state, output, errorMessage } = await rejectOnAbort(resultPromise, signal);
     if (state === 'completed' && typeof output === 'string') return JSON.parse(output);
     const reason = getText(getMember(output, 'errorMessage')) || errorMessage;

@@ -12,6 +12,7 @@ export const FORWARDED_EVENT_NAMES = [
   'progress',
   'clear',
   'enteredComputer',
+  'queriesChanged',
   'prompt',
 ] as const;
 
