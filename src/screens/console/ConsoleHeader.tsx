@@ -8,6 +8,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
 import { StateDot } from '@/components/ui/StateDot';
 import { colors, type ColorName } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { SessionState } from '@/services/remote/RemoteSession';
 import type { Server } from '@/services/storage/serverSchema';
 import type { Session } from '@/stores/sessions/sessionReducer';
@@ -32,6 +33,7 @@ export function ConsoleHeader({ server, session, onBack, onFind }: ConsoleHeader
   const navigation = useNavigation();
   const hasOverview = useCanQueryServer(server.id);
   const { label, color } = STATE_APPEARANCES[session.state];
+  const productName = useIsNarrowWindow() ? 'PS' : 'PowerShell';
   const version = session.powerShellVersion?.split('.').slice(0, 2).join('.');
   return (
     <ScreenHeader
@@ -62,7 +64,7 @@ export function ConsoleHeader({ server, session, onBack, onFind }: ConsoleHeader
             style={styles.status}
           >
             <TextSpan style={color && { color: colors[color] }}>{label}</TextSpan>
-            {version && ` · PowerShell ${version}`}
+            {version && ` · ${productName} ${version}`}
           </AppText>
         </>
       }

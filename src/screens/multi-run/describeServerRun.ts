@@ -50,5 +50,5 @@ export function describeServerRun(serverRun: ServerRun, liveOutput: SessionOutpu
     return findFirstText('warning') ?? outputSummary ?? 'No output';
   }
   const exitCode = execution?.result.exitCode;
-  return findFirstText('error') ?? (exitCode ? `Exit code ${exitCode}` : 'Failed');
+  return findFirstText('error') ?? (exitCode ? `Exit code ${exitCode}` : 'Failed without an error message');
 }

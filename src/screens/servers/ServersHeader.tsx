@@ -33,7 +33,7 @@ export function ServersHeader(props: ServersHeaderProps): ReactElement {
         leading={<IconButton icon="close" label="Cancel selection" onPress={selection.end} />}
         trailing={
           <IconButton
-            icon={areAllSelected ? 'checkbox-multiple-blank-outline' : 'check-all'}
+            icon={areAllSelected ? 'select-remove' : 'check-all'}
             label={areAllSelected ? 'Deselect all' : 'Select all'}
             isDisabled={matchingServers.length === 0}
             onPress={() => selection.toggleServers(matchingServers)}

@@ -22,7 +22,7 @@ export class ConsoleDriver {
   /** Starts on the Servers list. */
   async connect(serverName: string) {
     await this.open(serverName);
-    await expect(this.app.page.getByText(/^Connected · PowerShell/)).toBeVisible();
+    await expect(this.app.page.getByText(/^Connected · (PowerShell|PS)/)).toBeVisible();
   }
 
   async send(command: string) {

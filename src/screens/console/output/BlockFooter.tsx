@@ -10,6 +10,7 @@ import { IconButton } from '@/components/ui/IconButton';
 import { TagChip } from '@/components/ui/TagChip';
 import { Touchable } from '@/components/ui/Touchable';
 import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/useIsNarrowWindow';
 import type { CommandBlock } from '@/stores/sessions/SessionOutput';
 import { formatCount } from '@/utils/formatCount';
 import { formatDuration } from '@/utils/formatDuration';
@@ -38,16 +39,45 @@ interface BlockFooterProps {
 export function BlockFooter(props: BlockFooterProps): ReactElement {
   const { serverId, block, isResultRetained, isWide, isWrapped, onToggleWrap, onCopy, onOpenMenu } = props;
   const { script } = block;
-  const errorPosition = block.result?.errorPosition;
+  const errorPosition = script?.id !== undefined ? block.result?.errorPosition : undefined;
   const capturedObjects = isResultRetained ? block.result?.capturedObjects : undefined;
   const navigation = useNavigation();
   const openScriptError = useOpenScriptError();
   const { label, icon, color } = getStatusAppearance(block.result);
   const timing = `${format(block.startedAt, 'H:mm')} · ${formatDuration(block.durationMs ?? 0)}`;
   const isIconSufficient = label === 'OK' || label === 'Error';
+  const isNarrowWindow = useIsNarrowWindow();
+  const chipCount = [errorPosition, capturedObjects].filter(Boolean).length;
+  const hasChipRow = chipCount > (isNarrowWindow ? 0 : 1);
+
+  const chips = (
+    <>
+      {script && errorPosition && (
+        <Touchable onPress={() => openScriptError(script, errorPosition)} style={styles.chipButton}>
+          <TagChip label={`Open line ${errorPosition.line}`} />
+        </Touchable>
+      )}
+      {capturedObjects && (
+        <Touchable
+          aria-label={`Table of ${formatCount(capturedObjects.objectCount, 'object')}`}
+          onPress={() =>
+            navigation.navigate('Results', {
+              serverId,
+              title: truncateText(block.command, MAX_TABLE_TITLE_LENGTH),
+              source: { kind: 'result', ...capturedObjects },
+            })
+          }
+          style={styles.chipButton}
+        >
+          <TagChip label={`Table · ${capturedObjects.objectCount}`} />
+        </Touchable>
+      )}
+    </>
+  );
 
   return (
     <BlockFrame part="bottom" edgeColor={color}>
+      {hasChipRow && <View style={styles.chipRow}>{chips}</View>}
       <View style={styles.row}>
         <View accessible role="img" aria-label={label}>
           <Icon name={icon} size={16} color={color} />
@@ -55,26 +85,7 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
         <AppText variant="caption" color="textMuted" style={styles.summary}>
           {isIconSufficient ? timing : `${label} · ${timing}`}
         </AppText>
-        {script?.id !== undefined && errorPosition && (
-          <Touchable onPress={() => openScriptError(script, errorPosition)} style={styles.chipButton}>
-            <TagChip label={`Open line ${errorPosition.line}`} />
-          </Touchable>
-        )}
-        {capturedObjects && (
-          <Touchable
-            aria-label={`Table of ${formatCount(capturedObjects.objectCount, 'object')}`}
-            onPress={() =>
-              navigation.navigate('Results', {
-                serverId,
-                title: truncateText(block.command, MAX_TABLE_TITLE_LENGTH),
-                source: { kind: 'result', ...capturedObjects },
-              })
-            }
-            style={styles.chipButton}
-          >
-            <TagChip label={`Table · ${capturedObjects.objectCount}`} />
-          </Touchable>
-        )}
+        {!hasChipRow && chips}
         {isWide && (
           <IconButton
             variant="plain"
@@ -93,6 +104,7 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center' },
+  chipRow: { flexDirection: 'row', marginLeft: -spacing.xs },
   chipButton: { flexShrink: 1, minHeight: sizes.touchTarget, justifyContent: 'center', paddingHorizontal: spacing.xs },
   summary: { flex: 1, minWidth: sizes.touchTarget, marginLeft: spacing.sm },
 });
