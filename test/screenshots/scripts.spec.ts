@@ -1,6 +1,7 @@
 import { expect, test } from '@test/e2e/scripts/scriptFixtures';
 
 import { captureScreen } from './captureScreen';
+import { injectReadFault } from './injectReadFault';
 
 const LONG_NAME = 'Restart-EveryApplicationPoolOnTheFarm.ps1';
 const RISKY_SCRIPT = `<#
@@ -35,16 +36,6 @@ test('scripts list', async ({ app, page, scripts }) => {
   await app.fillField('Search scripts', 'nothing');
   await captureScreen(page, 'scripts-no-match');
 });
-
-/** Runs in the page. Makes the preview's storage throw, or never answer, for the keys that start with `keyPrefix`. */
-function injectReadFault({ keyPrefix, fault }: { keyPrefix: string; fault: 'loading' | 'error' }): void {
-  const readValue = Reflect.get(IDBObjectStore.prototype, 'get');
-  IDBObjectStore.prototype.get = function (key) {
-    if (typeof key !== 'string' || !key.startsWith(keyPrefix)) return readValue.call(this, key);
-    if (fault === 'error') throw new Error(`Simulated read failure of ${key}`);
-    return {} as IDBRequest;
-  };
-}
 
 for (const fault of ['loading', 'error'] as const) {
   test(`scripts list, ${fault}`, async ({ page, scripts }) => {
