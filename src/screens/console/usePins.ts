@@ -20,7 +20,7 @@ export function usePins(serverId: string): Pins {
         .getState()
         .togglePin(serverId, command)
         .then(
-          (isPinned) => showToast(isPinned ? 'Pinned above the empty input' : 'Unpinned'),
+          (isPinned) => showToast(isPinned ? 'Pinned above the command line' : 'Unpinned'),
           (error: unknown) => showError(error, 'Could not change the pinned commands. Try again.'),
         );
     },

@@ -96,6 +96,7 @@ export const NameSearchList = memo(function NameSearchList(props: NameSearchList
       <TopicList
         ref={listRef}
         items={items}
+        hasIndexBar={!isSearching}
         onScroll={trackScrolledLetter}
         onScrollBeginDrag={clearChosenLetter}
         ListFooterComponent={footer}

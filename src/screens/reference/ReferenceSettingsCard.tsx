@@ -32,7 +32,7 @@ export function ReferenceSettingsCard(): ReactElement {
       <AppText variant="secondary" color="textSecondary">
         {downloadedAt === undefined
           ? 'Not downloaded'
-          : `Version ${version}, downloaded ${format(downloadedAt, 'd MMM yyyy, HH:mm')}`}
+          : `Version ${version}, downloaded ${format(downloadedAt, 'd MMM yyyy, H:mm')}`}
       </AppText>
       <DownloadControls />
       {version !== undefined && state !== 'downloading' && (

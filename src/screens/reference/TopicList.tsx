@@ -18,10 +18,12 @@ interface TopicListProps extends Pick<
   'onScroll' | 'onScrollBeginDrag' | 'ListFooterComponent'
 > {
   items: ListItem[];
+  /** Keeps the rows clear of an IndexBar drawn above the list. */
+  hasIndexBar?: boolean;
   ref?: Ref<VirtualListHandle<ListItem>>;
 }
 
-export function TopicList({ items, onScroll, ...props }: TopicListProps): ReactElement {
+export function TopicList({ items, hasIndexBar, onScroll, ...props }: TopicListProps): ReactElement {
   const openTopic = useOpenTopic();
   const [hasScrolled, setHasScrolled] = useState(false);
   const renderItem = useCallback(
@@ -51,7 +53,7 @@ export function TopicList({ items, onScroll, ...props }: TopicListProps): ReactE
       getItemType={getItemType}
       showsVerticalScrollIndicator={false}
       keyboardDismissMode="on-drag"
-      contentContainerStyle={styles.content}
+      contentContainerStyle={[styles.content, hasIndexBar && styles.indexBarInset]}
     />
   );
 }
@@ -65,6 +67,7 @@ function getItemType({ type }: ListItem): string {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingLeft: spacing.lg, paddingRight: INDEX_BAR_WIDTH, paddingBottom: spacing.lg },
+  content: { paddingLeft: spacing.lg, paddingRight: spacing.lg, paddingBottom: spacing.lg },
+  indexBarInset: { paddingRight: INDEX_BAR_WIDTH },
   heading: { paddingTop: spacing.sm, marginBottom: -spacing.xs },
 });

@@ -106,6 +106,7 @@ export function HistorySheet(props: HistorySheetProps): ReactElement {
     <Sheet
       isVisible={isVisible}
       title="History"
+      icon="history"
       isFullHeight
       headerAction={
         entryCount > 0 && <Button variant="plain" label="Clear All" onPress={() => setIsConfirmingClear(true)} />

@@ -44,7 +44,9 @@ export function BlockFooter(props: BlockFooterProps): ReactElement {
   const navigation = useNavigation();
   const openScriptError = useOpenScriptError();
   const { label, icon, color } = getStatusAppearance(block.result);
-  const timing = `${format(block.startedAt, 'H:mm')} · ${formatDuration(block.durationMs ?? 0)}`;
+  // No-break spaces keep the number beside its unit when a narrow row wraps.
+  const duration = formatDuration(block.durationMs ?? 0).replaceAll(' ', '\u00A0');
+  const timing = `${format(block.startedAt, 'H:mm')} · ${duration}`;
   const isIconSufficient = label === 'OK' || label === 'Error';
   const isNarrowWindow = useIsNarrowWindow();
   const chipCount = [errorPosition, capturedObjects].filter(Boolean).length;

@@ -54,7 +54,7 @@ export function CustomHelpScreen(): ReactElement {
       .catch((error: unknown) => showError(error, 'Could not delete the file.'));
   }
 
-  const subtitle = cacheBuiltAt === undefined ? 'Your own topics' : `Rebuilt ${format(cacheBuiltAt, 'd MMM, HH:mm')}`;
+  const subtitle = cacheBuiltAt === undefined ? 'Your own topics' : `Rebuilt ${format(cacheBuiltAt, 'd MMM, H:mm')}`;
   return (
     <Screen
       header={<ScreenHeader title="Custom help" subtitle={subtitle} onBack={() => navigation.goBack()} />}

@@ -14,6 +14,7 @@ import { formatCount } from '@/utils/formatCount';
 export function RebuildControls(): ReactElement {
   const { reference, toast } = useStores();
   const progress = useStore(reference, (state) => state.rebuildProgress);
+  const needsRebuild = useStore(reference, (state) => state.customFiles.some((file) => file.state === 'pending'));
   const { showToast, showError } = toast.getState();
 
   function reportResult(files: CustomHelpFile[], successMessage: string): void {
@@ -45,13 +46,14 @@ export function RebuildControls(): ReactElement {
   return (
     <ButtonRow>
       <Button
-        variant="secondary"
+        variant={needsRebuild ? 'secondary' : 'primary'}
         label="Add files"
         onPress={() =>
           void importFiles().catch((error: unknown) => showError(error, 'Could not add the files. Try again.'))
         }
       />
       <Button
+        variant={needsRebuild ? 'primary' : 'secondary'}
         label="Rebuild Cache"
         onPress={() =>
           void rebuildCache().catch((error: unknown) => showError(error, 'Could not rebuild the cache. Try again.'))

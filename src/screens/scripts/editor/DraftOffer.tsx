@@ -38,7 +38,7 @@ export function DraftOffer({ header, draft, onAnswer }: DraftOfferProps): ReactE
           tone="info"
           icon="backup-restore"
           title="You have unsaved changes"
-          message={`Poshdeck kept what you typed on ${format(draft.savedAt, "d MMM 'at' HH:mm")}. Restore it to carry on, or discard it to open the saved script.`}
+          message={`Poshdeck kept what you typed on ${format(draft.savedAt, "d MMM 'at' H:mm")}. Restore it to carry on, or discard it to open the saved script.`}
         />
         <ListSectionTitle title={draft.text.length > PREVIEW_LENGTH ? 'Start of your draft' : 'Your draft'} />
         <Panel>
