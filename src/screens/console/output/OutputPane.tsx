@@ -154,7 +154,8 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
         keyExtractor={(line) => String(line.id)}
         getItemType={(line) => line.kind}
         renderItem={({ item, index }) => renderRow(item, index)}
-        maintainVisibleContentPosition={{ disabled: isFollowing || search.isOpen, startRenderingFromBottom: true }}
+        // With startRenderingFromBottom, the rows above keep FlashList's first estimate of 200 pt, and jump when measured.
+        maintainVisibleContentPosition={{ disabled: isFollowing || search.isOpen }}
         onContentSizeChange={scrollToEndIfFollowing}
         onScroll={(event) => handleScroll(event.nativeEvent)}
         onStartReached={() => {
@@ -187,7 +188,7 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
 
 const styles = StyleSheet.create({
   pane: { flex: 1 },
-  content: { paddingBottom: spacing.sm },
+  content: { flexGrow: 1, justifyContent: 'flex-end', paddingBottom: spacing.sm },
   notice: { padding: spacing.md, textAlign: 'center' },
   jumpButton: { position: 'absolute', bottom: spacing.md, alignSelf: 'center' },
 });
