@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -9,6 +10,7 @@ import { isRunnableScriptName } from '@/services/scripts/scriptName';
 import type { Script } from '@/services/storage/scriptSchema';
 
 import { AppText } from '../ui/AppText';
+import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 import { Icon } from '../ui/Icon';
 import { IconTile } from '../ui/IconTile';
@@ -28,6 +30,7 @@ interface ScriptPickerSheetProps {
 /** Lists the scripts that can run, pinned ones first. */
 export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPickerSheetProps): ReactElement {
   const allScripts = useStore(useStores().scripts, (state) => state.scripts);
+  const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const { closeWithAction, onHidden } = useActionAfterClose(onClose);
   const scripts = useMemo(
@@ -38,6 +41,7 @@ export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPicker
     [allScripts],
   );
   const hasScripts = scripts.length > 0;
+  const openScriptsTab = (): void => navigation.navigate('Tabs', { screen: 'Scripts' }, { pop: true });
 
   return (
     <Sheet isVisible={isVisible} title="Run a script" isFullHeight={hasScripts} onClose={onClose} onHidden={onHidden}>
@@ -68,7 +72,13 @@ export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPicker
           />
         </>
       ) : (
-        <EmptyState icon="powershell" title="No scripts yet" message="Write or import one on the Scripts tab." />
+        <EmptyState
+          icon="powershell"
+          title="No scripts yet"
+          message="Start from a template, or write or import your own."
+        >
+          <Button label="Open Scripts" onPress={() => closeWithAction(openScriptsTab)} />
+        </EmptyState>
       )}
     </Sheet>
   );

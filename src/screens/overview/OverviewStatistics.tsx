@@ -22,8 +22,8 @@ function describePart<Item>(part: OverviewPart<Item> | undefined, describeItem: 
 function describeUptime(uptimeSeconds: number): Statistic {
   const minutes = Math.floor(uptimeSeconds / 60);
   const hours = Math.floor(minutes / 60);
-  if (hours >= 24) return { value: `${Math.floor(hours / 24)}d`, detail: `and ${hours % 24} h`, color: 'accent' };
-  if (hours > 0) return { value: `${hours}h`, detail: `and ${minutes % 60} min`, color: 'accent' };
+  if (hours >= 24) return { value: `${Math.floor(hours / 24)}d`, detail: `and ${hours % 24}h`, color: 'accent' };
+  if (hours > 0) return { value: `${hours}h`, detail: `and ${minutes % 60}m`, color: 'accent' };
   return { value: `${minutes}m`, detail: 'since boot', color: 'warning' };
 }
 

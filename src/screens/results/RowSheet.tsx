@@ -38,6 +38,7 @@ const ACTION_ICONS: Record<RowAction['label'], IconName> = {
   Hash: 'pound',
   List: 'format-list-bulleted',
   'Go to': 'folder-outline',
+  'Largest files': 'file-search-outline',
   Delete: 'trash-can-outline',
 };
 

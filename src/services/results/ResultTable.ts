@@ -41,7 +41,7 @@ export type TableSource =
 export const rowTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('service'), name: z.string() }),
   z.object({ kind: z.literal('process'), id: z.int(), hasExited: z.boolean(), isOwnSession: z.boolean() }),
-  z.object({ kind: z.enum(['file', 'directory']), path: z.string() }),
+  z.object({ kind: z.enum(['file', 'directory', 'disk']), path: z.string() }),
 ]);
 
 export type RowTarget = z.infer<typeof rowTargetSchema>;

@@ -3,7 +3,7 @@ import { quoteArgument, quoteString } from '@/powershell/quoteArgument';
 import type { RowTarget } from './ResultTable';
 
 export interface RowAction {
-  label: 'Start' | 'Restart' | 'Stop' | 'Inspect' | 'Tail' | 'Hash' | 'List' | 'Go to' | 'Delete';
+  label: 'Start' | 'Restart' | 'Stop' | 'Inspect' | 'Tail' | 'Hash' | 'List' | 'Go to' | 'Largest files' | 'Delete';
   command: string;
 }
 
@@ -14,6 +14,16 @@ function composeServiceCommand(cmdletName: string, serviceName: string): string 
   return WILDCARD_CHARACTER.test(serviceName)
     ? `Get-Service | Where-Object Name -eq ${quoteString(serviceName)} | ${cmdletName}`
     : `${cmdletName} -Name ${quoteArgument(serviceName)}`;
+}
+
+function composeLargestFilesCommand(path: string): string {
+  return [
+    `Get-ChildItem -LiteralPath ${quoteArgument(path)} -File -Recurse -Force -ErrorAction SilentlyContinue`,
+    // These files use no disk space, and /proc/kcore reports terabytes.
+    ...(path === '/' ? [`Where-Object FullName -notmatch '^/(proc|sys|dev)/'`] : []),
+    'Sort-Object Length -Descending',
+    `Select-Object -First 20 @{ Name = 'SizeMB'; Expression = { [int]($_.Length / 1MB) } }, FullName`,
+  ].join(' | ');
 }
 
 /** Each command affects exactly the object of `target`. */
@@ -32,6 +42,10 @@ export function listRowActions(target: RowTarget): RowAction[] {
     ];
   }
   const pathArgument = `-LiteralPath ${quoteArgument(target.path)}`;
+  const listAction: RowAction = { label: 'List', command: `Get-ChildItem ${pathArgument}` };
+  if (target.kind === 'disk') {
+    return [listAction, { label: 'Largest files', command: composeLargestFilesCommand(target.path) }];
+  }
   const deleteAction: RowAction = { label: 'Delete', command: `Remove-Item ${pathArgument}` };
   return target.kind === 'file'
     ? [
@@ -39,9 +53,5 @@ export function listRowActions(target: RowTarget): RowAction[] {
         { label: 'Hash', command: `Get-FileHash ${pathArgument}` },
         deleteAction,
       ]
-    : [
-        { label: 'List', command: `Get-ChildItem ${pathArgument}` },
-        { label: 'Go to', command: `Set-Location ${pathArgument}` },
-        deleteAction,
-      ];
+    : [listAction, { label: 'Go to', command: `Set-Location ${pathArgument}` }, deleteAction];
 }

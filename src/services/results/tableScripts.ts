@@ -117,6 +117,7 @@ function Get-RowTarget($Object) {
         $typeNames -contains 'Microsoft.Management.Infrastructure.CimInstance#Win32_Service') {
         return @{ kind = 'service'; name = "$($Object.Name)" }
     }
+    if ($typeNames[0] -eq 'Poshdeck.Disk') { return @{ kind = 'disk'; path = $Object.Name } }
     if ($typeNames -match '^(Selected\.)?System\.Diagnostics\.Process$' -and $Object.Id -is [int]) {
         # The id of a process that has exited can belong to a new process.
         $current = Get-Process -Id $Object.Id -ErrorAction Ignore

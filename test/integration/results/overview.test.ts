@@ -47,6 +47,15 @@ describe('on Linux', () => {
     expect(getItems(overview.disks).find(({ Name }) => Name === '/')?.Size).toBe(blocks * bsize);
   });
 
+  it('offers actions for a row of the disks table', async () => {
+    const { source } = OVERVIEW_TABLES.disks;
+    const { typeName } = await queryTable(shared.recorder, source);
+
+    const { target } = await queryRow(shared.recorder, source, { typeName, rowIndex: 0 });
+
+    expect(target).toEqual({ kind: 'disk', path: '/' });
+  });
+
   it('lists the largest process first', () => {
     const sizes = getItems(overview.processes).map(({ WorkingSet64 }) => WorkingSet64);
 

@@ -152,6 +152,16 @@ describe('actions', () => {
     expect((await table.readRow(0)).target).toBeNull();
   });
 
+  it("lists a disk's largest file first", async () => {
+    const largestPath = path.join(directory, 'largest.bin');
+    writeFileSync(largestPath, new Uint8Array(1024));
+    const action = listRowActions({ kind: 'disk', path: directory }).find(({ label }) => label === 'Largest files');
+
+    const table = await openTable(action?.command ?? '');
+
+    expect((await table.readRow(0)).target).toEqual({ kind: 'file', path: largestPath });
+  });
+
   it('stops only the chosen one of two processes with the same name', async () => {
     const start = '($children = 1, 2 | ForEach-Object { Start-Process sleep 60 -PassThru })';
 
