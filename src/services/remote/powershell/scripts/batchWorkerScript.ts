@@ -3,8 +3,8 @@ export const BATCH_WORKER_SCRIPT = String.raw`
 param($Queue, $HostUI)
 $sliceLength = 65536
 while (-not $Queue.IsCompleted) {
-    if ($Queue.Count -lt 512 -and -not $Queue.IsAddingCompleted) { [System.Threading.Thread]::Sleep(15) }
-    $count = $Queue.Count
+    if ($Queue.Count -lt 256 -and -not $Queue.IsAddingCompleted) { [System.Threading.Thread]::Sleep(8) }
+    $count = [Math]::Min($Queue.Count, 512)
     if ($count -eq 0) { continue }
     $lines = [System.Linq.Enumerable]::ToArray([System.Linq.Enumerable]::Take($Queue.GetConsumingEnumerable(), $count))
     $text = [string]::Join([string] [char] 10, $lines)

@@ -35,7 +35,7 @@ function Send-Text([string[]] $Lines) {
             $Host.UI.WriteLine($text)
             return
         }
-        $newQueue = [System.Collections.Concurrent.BlockingCollection[string]]::new(2048)
+        $newQueue = [System.Collections.Concurrent.BlockingCollection[string]]::new(1024)
         $run.Worker = [powershell]::Create([initialsessionstate]::CreateDefault2())
         $null = $run.Worker.AddScript($batchWorkerScript).AddArgument($newQueue).AddArgument($Host.UI)
         # Stop takes effect between statements, and must not leave a queue without its worker.
