@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 import type { FileService, ReadableFile } from '../FileService';
 
@@ -18,7 +18,9 @@ function createPickedFile(uri: string, name: string): ReadableFile {
 
 export const deviceFileService: FileService = {
   async pickFiles({ allowMultiple }) {
-    const { assets } = await getDocumentAsync({ multiple: allowMultiple, copyToCacheDirectory: true });
+    // The iOS picker always imports a copy, which a second copy in the cache would leave behind.
+    const copyToCacheDirectory = Platform.OS !== 'ios';
+    const { assets } = await getDocumentAsync({ multiple: allowMultiple, copyToCacheDirectory });
     return (assets ?? []).map(({ uri, name }) => createPickedFile(uri, name));
   },
 
