@@ -1,5 +1,5 @@
 import { DarkTheme, NavigationContainer, type Theme } from '@react-navigation/native';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -13,7 +13,7 @@ import type { AppStores } from '@/stores/createAppStores';
 import { PrivacyCover, useAppLock } from './PrivacyCover';
 import { ToastMessage, useToastLifecycle } from './ToastMessage';
 import { SheetOverlayContext } from './ui/Sheet';
-import { createSheetQueue, SheetQueueContext } from './ui/sheetQueue';
+import { SheetHostContext, useSheetHost } from './ui/sheetQueue';
 
 const NAVIGATION_THEME: Theme = {
   ...DarkTheme,
@@ -51,12 +51,12 @@ const OVERLAY = (
 );
 
 function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
-  const [sheetQueue] = useState(createSheetQueue);
+  const sheetHost = useSheetHost(true);
   const isLocked = useAppLock();
   const overlay = useMemo(() => ({ element: OVERLAY, isContentHidden: isLocked }), [isLocked]);
   useToastLifecycle();
   return (
-    <SheetQueueContext value={sheetQueue}>
+    <SheetHostContext value={sheetHost}>
       <SheetOverlayContext value={overlay}>
         {/* If it were flattened, `aria-hidden` would move every screen and web view to a new native parent. */}
         <View aria-hidden={isLocked} collapsable={false} style={styles.content}>
@@ -64,7 +64,7 @@ function OverlayProvider({ children }: { children: ReactNode }): ReactElement {
         </View>
         {OVERLAY}
       </SheetOverlayContext>
-    </SheetQueueContext>
+    </SheetHostContext>
   );
 }
 

@@ -11,6 +11,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual<{ default: object }>('react-native-safe-area-context/jest/mock').default,
 );
+jest.mock('react-native/Libraries/Modal/Modal', () => ({
+  __esModule: true,
+  default: jest.requireActual<{ FakeModal: unknown }>('./FakeModal').FakeModal,
+}));
 
 // Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder too, and jest-expo installs a UTF-8-only one.
 Object.assign(globalThis, { TextDecoder });

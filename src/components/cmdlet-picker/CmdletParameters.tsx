@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView } from 'react-native';
 
 import { ParameterForm } from '../parameter-form/ParameterForm';
 import type { ParameterFormState } from '../parameter-form/useParameterForm';
+import { FormScrollView } from '../ui/FormScrollView';
 import { LoadingPlaceholder } from '../ui/LoadingPlaceholder';
 import { StatusBanner } from '../ui/StatusBanner';
 import type { CmdletSelection } from './useSelectedCmdlet';
@@ -16,7 +16,7 @@ interface CmdletParametersProps {
 export function CmdletParameters({ selection, form, onRetry }: CmdletParametersProps): ReactElement {
   const { metadata, errorMessage } = selection;
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled">
+    <FormScrollView>
       {metadata && <ParameterForm form={form} />}
       {errorMessage !== undefined && (
         <StatusBanner
@@ -27,6 +27,6 @@ export function CmdletParameters({ selection, form, onRetry }: CmdletParametersP
         />
       )}
       {!metadata && errorMessage === undefined && <LoadingPlaceholder />}
-    </ScrollView>
+    </FormScrollView>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet, TextInput, type TextInputProps } from 'react-native';
 
-import { colors } from '@/constants/theme';
+import { applyOpacity, colors } from '@/constants/theme';
 
 import { textStyles } from './textStyles';
 
@@ -13,6 +13,9 @@ export interface AppTextInputProps extends TextInputProps {
 
 // iOS has no prop for smart quotes and dashes. It leaves them out on the ASCII keyboard.
 const VERBATIM_KEYBOARD_TYPE = Platform.OS === 'ios' ? 'ascii-capable' : 'default';
+
+// Android paints the highlight in exactly this colour, and iOS also uses it for the cursor.
+const SELECTION_COLOR = Platform.OS === 'android' ? applyOpacity(colors.accent, 0.35) : colors.accent;
 
 /** Takes text verbatim by default: no autocorrection, capitalisation or smart punctuation. */
 export function AppTextInput({ style, ...props }: AppTextInputProps): ReactElement {
@@ -27,7 +30,11 @@ export function AppTextInput({ style, ...props }: AppTextInputProps): ReactEleme
       keyboardAppearance="dark"
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.textMuted}
-      selectionColor={colors.accent}
+      selectionColor={SELECTION_COLOR}
+      cursorColor={colors.accent}
+      selectionHandleColor={colors.accent}
+      // In landscape, Android would cover the app with a full-screen editor.
+      disableFullscreenUI
       {...props}
       style={[styles.input, style]}
     />

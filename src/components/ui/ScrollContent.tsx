@@ -1,18 +1,13 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, StyleSheet, type ScrollViewProps } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { spacing } from '@/constants/theme';
 
+import { FormScrollView, type FormScrollViewProps } from './FormScrollView';
+
 /** The scrolling body of a Screen, with the screen padding and a gap between children. */
-export function ScrollContent(props: ScrollViewProps & { ref?: Ref<ScrollView> }): ReactElement {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      {...props}
-      contentContainerStyle={[styles.content, props.contentContainerStyle]}
-    />
-  );
+export function ScrollContent(props: FormScrollViewProps): ReactElement {
+  return <FormScrollView {...props} contentContainerStyle={[styles.content, props.contentContainerStyle]} />;
 }
 
 const styles = StyleSheet.create({

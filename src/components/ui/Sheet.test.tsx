@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { renderWithProviders } from '@test/support/renderApp';
 
 import { AppText } from './AppText';
+import { Button } from './Button';
 import { ConfirmSheet } from './ConfirmSheet';
 import { Sheet } from './Sheet';
 
@@ -42,4 +43,24 @@ it('runs the confirmed action once', async () => {
   await userEvent.press(await screen.findByRole('button', { name: 'Yes' }));
 
   await waitFor(() => expect(onConfirm).toHaveBeenCalledTimes(1));
+});
+
+function NestedSheets({ onHidden }: { onHidden: (title: string) => void }) {
+  const [isHostVisible, setIsHostVisible] = useState(true);
+  return (
+    <Sheet isVisible={isHostVisible} title="Host" onClose={jest.fn()} onHidden={() => onHidden('Host')}>
+      <Sheet isVisible title="Nested" onClose={jest.fn()} onHidden={() => onHidden('Nested')}>
+        <Button label="Close host" onPress={() => setIsHostVisible(false)} />
+      </Sheet>
+    </Sheet>
+  );
+}
+
+it('closes a nested sheet before its host', async () => {
+  const hiddenTitles: string[] = [];
+  await renderWithProviders(<NestedSheets onHidden={(title) => hiddenTitles.push(title)} />);
+
+  await userEvent.press(await screen.findByRole('button', { name: 'Close host' }));
+
+  await waitFor(() => expect(hiddenTitles).toEqual(['Nested', 'Host']));
 });

@@ -1,5 +1,5 @@
-import { createContext, useContext, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
+import { Platform, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
@@ -8,9 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, MOTION_DURATION_MS, radii, sizes, spacing, type ColorName } from '@/constants/theme';
 
 import { AppText } from './AppText';
+import { FormScrollView } from './FormScrollView';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { createSheetQueue, SheetQueueContext, useSheetPresentation } from './sheetQueue';
+import { SheetHostContext, useSheetPresentation } from './sheetQueue';
 
 /** A sheet is a native window above the app, so it draws the app's toasts and lock screen again on top of itself. */
 export const SheetOverlayContext = createContext<{ element: ReactNode; isContentHidden: boolean }>({
@@ -44,19 +45,23 @@ export function Sheet(props: SheetProps): ReactElement {
   const { height: windowHeight } = useWindowDimensions();
   const overlay = useContext(SheetOverlayContext);
   const presentation = useSheetPresentation(isVisible);
-  const [nestedQueue] = useState(createSheetQueue);
   // react-native-animatable replaces a duration of 0 with its default of one second.
   const durationMs = useReducedMotion() ? 1 : MOTION_DURATION_MS;
+
+  function handleHidden(): void {
+    presentation.onHidden();
+    props.onHidden?.();
+  }
+
+  // On iOS `onModalHide` precedes the native dismissal, and whatever is presented before `onDismiss` is dropped.
+  const hiddenEventProps = Platform.OS === 'ios' ? { onDismiss: handleHidden } : { onModalHide: handleHidden };
 
   return (
     <Modal
       aria-label={title}
       isVisible={presentation.isPresented}
       onModalWillShow={presentation.onWillShow}
-      onModalHide={() => {
-        presentation.onHidden();
-        props.onHidden?.();
-      }}
+      {...hiddenEventProps}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       animationInTiming={durationMs}
@@ -70,11 +75,14 @@ export function Sheet(props: SheetProps): ReactElement {
       supportedOrientations={['portrait', 'landscape']}
       style={styles.modal}
     >
-      <SheetQueueContext value={nestedQueue}>
+      <SheetHostContext value={presentation.nestedHost}>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
-          style={[styles.frame, { paddingTop: insets.top + spacing.lg }]}
+          style={[
+            styles.frame,
+            { paddingTop: insets.top + spacing.lg, paddingLeft: insets.left, paddingRight: insets.right },
+          ]}
         >
           <View
             aria-hidden={overlay.isContentHidden}
@@ -104,15 +112,13 @@ export function Sheet(props: SheetProps): ReactElement {
             {isFullHeight ? (
               <View style={[styles.fill, styles.content]}>{children}</View>
             ) : (
-              <ScrollView tabIndex={0} contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">
-                {children}
-              </ScrollView>
+              <FormScrollView contentContainerStyle={styles.content}>{children}</FormScrollView>
             )}
             {footer && <View style={styles.content}>{footer}</View>}
           </View>
         </KeyboardAvoidingView>
         {overlay.element}
-      </SheetQueueContext>
+      </SheetHostContext>
     </Modal>
   );
 }
