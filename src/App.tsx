@@ -30,6 +30,15 @@ const FONT_ASSETS = {
 
 type Startup = { phase: 'loading' } | { phase: 'ready'; stores: AppStores } | { phase: 'failed'; error: unknown };
 
+/** Android mounts App again when it recreates its activity, as for a new text size, while the sessions stay open. */
+const storesByServices = new WeakMap<AppServices, AppStores>();
+
+async function loadStores(services: AppServices): Promise<AppStores> {
+  const stores = storesByServices.get(services) ?? (await createAppStores(services));
+  storesByServices.set(services, stores);
+  return stores;
+}
+
 void SplashScreen.preventAutoHideAsync();
 
 export function App({ services }: { services: AppServices }): ReactElement {
@@ -37,7 +46,7 @@ export function App({ services }: { services: AppServices }): ReactElement {
 
   useEffect(() => {
     if (startup.phase !== 'loading') return SplashScreen.hide();
-    Promise.all([createAppStores(services), loadFonts(FONT_ASSETS)]).then(
+    Promise.all([loadStores(services), loadFonts(FONT_ASSETS)]).then(
       ([stores]) => setStartup({ phase: 'ready', stores }),
       (error: unknown) => setStartup({ phase: 'failed', error }),
     );
