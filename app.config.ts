@@ -42,6 +42,8 @@ const config: ExpoConfig = {
     // History and scripts describe production systems, so they stay out of Google's backup.
     allowBackup: false,
     blockedPermissions: [
+      'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.CHANGE_NETWORK_STATE',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',

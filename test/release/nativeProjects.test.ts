@@ -1,11 +1,13 @@
 import { execFileSync } from 'node:child_process';
-import { cpSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { cpSync, existsSync, mkdtempSync, readdirSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
 import { AndroidConfig } from 'expo/config-plugins';
 
 import { MAX_STORAGE_BYTES } from '@/constants/limits';
+
+import { dependencies } from '../../package.json';
 
 const PROJECT_ROOT = path.resolve(__dirname, '../..');
 const projectDirectory = mkdtempSync(path.join(tmpdir(), 'poshdeck-prebuild-'));
@@ -18,9 +20,19 @@ function readInfoPlist() {
   return readGeneratedFile('ios/Poshdeck/Info.plist').replace(/>\s+</g, '><');
 }
 
-async function readAndroidManifest() {
-  const manifestPath = path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml');
+async function readManifest(manifestPath: string) {
   return (await AndroidConfig.Manifest.readAndroidManifestAsync(manifestPath)).manifest;
+}
+
+function readAndroidManifest() {
+  return readManifest(path.join(projectDirectory, 'android/app/src/main/AndroidManifest.xml'));
+}
+
+function readLibraryManifests() {
+  const manifestPaths = Object.keys(dependencies)
+    .map((name) => path.join(PROJECT_ROOT, 'node_modules', name, 'android/src/main/AndroidManifest.xml'))
+    .filter((manifestPath) => existsSync(manifestPath));
+  return Promise.all(manifestPaths.map(readManifest));
 }
 
 // Prebuild edits package.json, so it runs on a copy.
@@ -60,12 +72,14 @@ describe('Info.plist', () => {
 });
 
 describe('Android project', () => {
-  it('requests only the permissions that the app uses', async () => {
-    const permissions = ((await readAndroidManifest())['uses-permission'] ?? []).filter(
-      ({ $ }) => $['tools:node'] !== 'remove',
-    );
+  it('requests only the permissions that the app uses, with those of its libraries merged in', async () => {
+    const manifests = [await readAndroidManifest(), ...(await readLibraryManifests())];
+    const entries = manifests.flatMap((manifest) => manifest['uses-permission'] ?? []).map(({ $ }) => $);
+    const permissions = new Set(entries.map((entry) => entry['android:name']));
+    for (const entry of entries) if (entry['tools:node'] === 'remove') permissions.delete(entry['android:name']);
 
-    expect(permissions.map(({ $ }) => $['android:name'].replace('android.permission.', '')).sort()).toEqual([
+    expect([...permissions].map((name) => name.replace('android.permission.', '')).sort()).toEqual([
+      'ACCESS_NETWORK_STATE',
       'INTERNET',
       'USE_BIOMETRIC',
       'USE_FINGERPRINT',
