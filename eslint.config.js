@@ -38,6 +38,24 @@ const WRAPPED_IMPORTS = [
 ];
 
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
+const MISSING_GLOBALS = [
+  'Atomics',
+  'Buffer',
+  'DOMParser',
+  'FinalizationRegistry',
+  'Iterator',
+  'MessageChannel',
+  'SharedArrayBuffer',
+  'TextDecoder',
+  'WebAssembly',
+  'Worker',
+];
+const MISSING_INTL_CLASSES = ['DisplayNames', 'ListFormat', 'Locale', 'PluralRules', 'RelativeTimeFormat', 'Segmenter'];
+const MISSING_IN_REACT_NATIVE = 'The AbortSignal of React Native does not implement it.';
+/** Matches an iterator helper, as in `map.values().filter(...)`. `Object.values(object)` returns an array instead. */
+const ITERATOR_HELPER_SELECTOR =
+  'MemberExpression[property.name=/^(drop|every|filter|find|flatMap|forEach|map|reduce|some|take|toArray)$/]' +
+  '[object.callee.property.name=/^(entries|keys|matchAll|values)$/][object.callee.object.name!="Object"]';
 
 module.exports = defineConfig([
   { ignores: ['**/dist', '**/.expo', '.cache', 'ios', 'android', 'test-results', 'dev/public'] },
@@ -69,23 +87,26 @@ module.exports = defineConfig([
       ],
       // Console output and passwords pass through most modules, so shipped code writes no log.
       'no-console': 'error',
-      'no-restricted-globals': [
-        'error',
-        ...['Buffer', 'WebAssembly', 'TextDecoder', 'DOMParser', 'Worker', 'FinalizationRegistry', 'Iterator'].map(
-          (name) => ({ name, message: MISSING_IN_HERMES }),
-        ),
-      ],
+      'no-restricted-globals': ['error', ...MISSING_GLOBALS.map((name) => ({ name, message: MISSING_IN_HERMES }))],
       'no-restricted-properties': [
         'error',
         { property: 'toSorted', message: MISSING_IN_HERMES },
         { property: 'groupBy', message: MISSING_IN_HERMES },
         { property: 'fromAsync', message: MISSING_IN_HERMES },
         { object: 'Uint8Array', property: 'fromBase64', message: MISSING_IN_HERMES },
-        { object: 'Intl', property: 'Segmenter', message: MISSING_IN_HERMES },
+        ...MISSING_INTL_CLASSES.map((property) => ({ object: 'Intl', property, message: MISSING_IN_HERMES })),
+        { property: 'throwIfAborted', message: MISSING_IN_REACT_NATIVE },
+        { object: 'signal', property: 'reason', message: MISSING_IN_REACT_NATIVE },
+        { object: 'AbortSignal', property: 'abort', message: MISSING_IN_REACT_NATIVE },
+        { object: 'crypto', property: 'randomUUID', message: 'Use v4 from uuid.' },
         { object: 'crypto', property: 'subtle', message: MISSING_IN_HERMES },
         { object: 'Math', property: 'random', message: 'Use randomBytes from @noble/hashes.' },
       ],
-      'no-restricted-syntax': ['error', { selector: 'Literal[regex.flags=/v/]', message: MISSING_IN_HERMES }],
+      'no-restricted-syntax': [
+        'error',
+        { selector: 'Literal[regex.flags=/v/]', message: MISSING_IN_HERMES },
+        { selector: ITERATOR_HELPER_SELECTOR, message: MISSING_IN_HERMES },
+      ],
     },
   },
   {

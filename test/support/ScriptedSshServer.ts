@@ -1,3 +1,4 @@
+import { utf8fromString } from '@exodus/bytes/utf8.js';
 import { x25519 } from '@noble/curves/ed25519.js';
 import { bytesToNumberBE, concatBytes } from '@noble/curves/utils.js';
 import { sha256 } from '@noble/hashes/sha2.js';
@@ -48,7 +49,7 @@ export class ScriptedSshServer {
   private sessionId: Uint8Array | undefined;
 
   sendBytes(bytes: Uint8Array | string): void {
-    this.stream.write(Buffer.from(bytes));
+    this.stream.write(typeof bytes === 'string' ? utf8fromString(bytes) : bytes.slice());
   }
 
   sendMessage(messageType: number, ...fields: Uint8Array[]): void {
@@ -95,7 +96,7 @@ export class ScriptedSshServer {
 
     const sessionId = (this.sessionId ??= hash);
     const deriveKey = (letter: string, byteCount: number) =>
-      sha256(concatBytes(secret, hash, Buffer.from(letter), sessionId)).subarray(0, byteCount);
+      sha256(concatBytes(secret, hash, utf8fromString(letter), sessionId)).subarray(0, byteCount);
     return async () => {
       this.sendMessage(MessageType.NEWKEYS);
       this.packets.outgoing.setCipher(createGcmCipher(deriveKey('D', 16), deriveKey('B', 12)), this.isStrict);
