@@ -2,7 +2,12 @@ import { type EditorState, type Line, StateField } from '@codemirror/state';
 
 import { MAX_COLORED_LINE_LENGTH } from '@/constants/limits';
 import type { Token } from '@/powershell/Token';
-import { areStatesEqual, INITIAL_TOKENIZER_STATE, tokenizeLine, type TokenizerState } from '@/powershell/tokenizeSource';
+import {
+  areStatesEqual,
+  INITIAL_TOKENIZER_STATE,
+  tokenizeLine,
+  type TokenizerState,
+} from '@/powershell/tokenizeSource';
 
 type TokenizedLine = ReturnType<typeof tokenizeLine>;
 
