@@ -8,6 +8,9 @@ import { dependencies, version } from './package.json';
 const BACKGROUND_COLOR = '#07090F';
 const APPLICATION_ID = 'app.poshdeck';
 
+// Expo's global declarations type each variable as `any`.
+const environment: Record<string, string | undefined> = process.env;
+
 /** Lists the shipped libraries for the About screen. */
 function listLibraries(): { name: string; license: string }[] {
   return Object.keys(dependencies).map((name) => {
@@ -61,11 +64,11 @@ const config: ExpoConfig = {
   extra: {
     appVersion: version,
     libraries: listLibraries(),
-    referenceBundleUrl: process.env.POSHDECK_REFERENCE_BUNDLE_URL,
+    referenceBundleUrl: environment.POSHDECK_REFERENCE_BUNDLE_URL,
     blogFeedUrl: 'https://devblogs.microsoft.com/powershell/feed/',
     socialFeedUrl: 'https://bsky.app/profile/powershell.org/rss',
-    oneDriveClientId: process.env.POSHDECK_ONEDRIVE_CLIENT_ID,
-    dropboxClientId: process.env.POSHDECK_DROPBOX_CLIENT_ID,
+    oneDriveClientId: environment.POSHDECK_ONEDRIVE_CLIENT_ID,
+    dropboxClientId: environment.POSHDECK_DROPBOX_CLIENT_ID,
   },
 };
 
