@@ -4,7 +4,7 @@ const UNITS = ['B', 'KB', 'MB', 'GB', 'TB', 'PB'];
 export function formatByteCount(byteCount: number): string {
   let value = byteCount;
   let unitIndex = 0;
-  while (value >= 1024 && unitIndex < UNITS.length - 1) {
+  while (Math.round(value) >= 1024 && unitIndex < UNITS.length - 1) {
     value /= 1024;
     unitIndex += 1;
   }

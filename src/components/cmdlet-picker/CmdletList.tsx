@@ -62,7 +62,7 @@ export function CmdletList({ serverId, searchText, onSearchTextChange, onSelect 
           </View>
         }
         ListEmptyComponent={
-          <EmptyState icon="magnify" title="No matching cmdlet" message="Try a part of the name, such as “service”." />
+          <EmptyState icon="magnify" title="No matching cmdlets" message="Try a part of the name, such as “service”." />
         }
         renderItem={({ item }) =>
           item.kind === 'title' ? (

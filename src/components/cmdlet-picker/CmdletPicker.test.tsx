@@ -138,7 +138,7 @@ describe('CmdletPicker', () => {
     await renderPicker();
     fireEvent.changeText(await screen.findByLabelText('Search cmdlets'), 'zzz');
 
-    expect(await screen.findByText('No matching cmdlet')).toBeOnTheScreen();
+    expect(await screen.findByText('No matching cmdlets')).toBeOnTheScreen();
   });
 
   it("composes one of the server's own commands", async () => {

@@ -50,6 +50,7 @@ export function ColumnChooserSheet(props: ColumnChooserSheetProps): ReactElement
       isVisible={isVisible}
       isFullHeight
       title="Columns"
+      icon="view-column-outline"
       onClose={onClose}
       footer={
         <ButtonRow>

@@ -149,7 +149,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
       header={
         <ScreenHeader
           title="Results"
-          subtitle={table ? `${title} · ${rowSummary}` : title}
+          subtitle={table ? `${rowSummary} · ${title}` : title}
           onBack={() => navigation.goBack()}
           trailing={
             hasRows && (

@@ -82,7 +82,7 @@ export function LocalScriptList({ onCreate, onImport, ...cardActions }: LocalScr
         <SearchField placeholder="Search scripts" value={searchText} onChangeText={setSearchText} />
       </View>
       {rows.length === 0 ? (
-        <EmptyState icon="magnify" title="No scripts match" message="Search looks at names and descriptions." />
+        <EmptyState icon="magnify" title="No matching scripts" message="Search looks at names and descriptions." />
       ) : (
         <VirtualList
           // A new search starts at the top.

@@ -19,8 +19,8 @@ import { truncateText } from '@/utils/truncateText';
 import { getStatusAppearance } from '../commandStatus';
 import { BlockFrame } from './BlockFrame';
 
-/** Leaves room for the row count in the table's header. */
-const MAX_TABLE_TITLE_LENGTH = 18;
+/** The title shares one header line with the row count. */
+const MAX_TABLE_TITLE_LENGTH = 40;
 
 interface BlockFooterProps {
   serverId: string;

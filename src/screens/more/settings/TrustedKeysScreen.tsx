@@ -62,7 +62,7 @@ export function TrustedKeysScreen(): ReactElement {
     <Screen
       header={
         <ScreenHeader
-          title="Trusted host keys"
+          title="Trusted keys"
           subtitle={formatCount(entries.length, 'server')}
           onBack={navigation.goBack}
         />

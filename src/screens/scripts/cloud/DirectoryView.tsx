@@ -83,7 +83,8 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
   }
 
   function renderEmptyState(): ReactElement | null {
-    if (searchTerm !== '') return <EmptyState icon="magnify" title="No names match" />;
+    if (searchTerm !== '')
+      return <EmptyState icon="magnify" title="No matching names" message="Try a part of the name." />;
     if (status === 'loading') return <LoadingPlaceholder />;
     if (status !== 'ready') return null;
     return (
