@@ -8,6 +8,13 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     displayName: platform,
     testMatch: ['<rootDir>/{src,dev,scripts,plugins}/**/*.test.{ts,tsx}'],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpNativeMocks.ts'],
+    moduleNameMapper: {
+      ...baseConfig.moduleNameMapper,
+      // Metro resolves to this source. In the CommonJS build that Jest would choose, some callbacks are not worklets.
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
+    // `afterEach` hooks run in the order of these files.
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpRendering.ts', '<rootDir>/test/support/setUpNativeMocks.ts'],
   })),
 };

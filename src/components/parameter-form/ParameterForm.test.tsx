@@ -1,4 +1,3 @@
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { CommandArgument } from '@/powershell/CommandArgument';
@@ -38,9 +37,6 @@ function renderForm(
 const toggleCheckbox = (name: string) => fireEvent.press(screen.getByRole('checkbox', { name }));
 const selectOption = (name: string) => fireEvent.press(screen.getByRole('radio', { name }));
 const enterText = (label: string, text: string) => fireEvent.changeText(screen.getByLabelText(label), text);
-
-// An icon whose font is not loaded yet updates after a synchronous test has ended.
-beforeAll(() => MaterialCommunityIcons.loadFont());
 
 describe('ParameterForm', () => {
   it('lists mandatory parameters first', () => {

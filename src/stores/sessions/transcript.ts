@@ -6,12 +6,19 @@ import type { OutputLine, SessionOutput } from './SessionOutput';
 /** Replacing a shorter value wherever it occurs would garble the output, and reveal the value by doing so. */
 const MIN_ECHOED_SECRET_LENGTH = 3;
 
-/** The output of one command as the server wrote it, without colours and without its leading blank lines. */
+/**
+ * The output of one command as the server wrote it, without colours and without its leading blank lines. An error can
+ * quote its command, so secrets are masked in errors. Other output is data that the user asked for, and stays exact.
+ */
 export function formatBlockOutput(output: SessionOutput, blockId: number): string {
   const lines = output.lines.filter(
     (line) => line.blockId === blockId && line.kind !== 'input' && line.kind !== 'footer',
   );
-  return joinLines(lines).replace(/^\n+/, '');
+  const secrets = lines.some(({ kind }) => kind === 'error') ? listEchoedSecrets(output, []) : [];
+  return mergeContinuations(lines)
+    .map(({ kind, text }) => (kind === 'error' ? replaceSecrets(text, secrets) : text))
+    .join('\n')
+    .replace(/^\n+/, '');
 }
 
 /**
@@ -22,13 +29,22 @@ export function formatTranscript(output: SessionOutput, blockId?: number, otherS
   const lines = output.lines
     .filter((line) => blockId === undefined || line.blockId === blockId)
     .map((line) => (line.kind === 'input' ? { ...line, text: `PS> ${maskSecrets(line.text)}` } : line));
-  let transcript = joinLines(lines).trimEnd();
-  for (const secret of listEchoedSecrets(output, otherSecrets)) transcript = transcript.replaceAll(secret, SECRET_MASK);
-  return transcript;
+  const transcript = mergeContinuations(lines).map(({ text }) => text);
+  return replaceSecrets(transcript.join('\n').trimEnd(), listEchoedSecrets(output, otherSecrets));
 }
 
-function joinLines(lines: OutputLine[]): string {
-  return lines.map(({ text, isContinuation }, index) => (index === 0 || isContinuation ? text : `\n${text}`)).join('');
+function mergeContinuations(rows: OutputLine[]): Pick<OutputLine, 'kind' | 'text'>[] {
+  const lines: Pick<OutputLine, 'kind' | 'text'>[] = [];
+  for (const { kind, text, isContinuation } of rows) {
+    const continuedLine = isContinuation ? lines.at(-1) : undefined;
+    if (continuedLine) continuedLine.text += text;
+    else lines.push({ kind, text });
+  }
+  return lines;
+}
+
+function replaceSecrets(text: string, secrets: string[]): string {
+  return secrets.reduce((maskedText, secret) => maskedText.replaceAll(secret, SECRET_MASK), text);
 }
 
 /** Returns the values that `maskSecrets` would mask in `source`, without their quotes. */

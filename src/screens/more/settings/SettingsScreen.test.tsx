@@ -1,5 +1,6 @@
 import { act, screen, userEvent, waitFor } from '@testing-library/react-native';
 
+import { MAX_TRANSFER_FILE_BYTES } from '@/constants/limits';
 import { createAppStores } from '@/stores/createAppStores';
 import { createServer } from '@test/support/createServer';
 import { createReadableFile } from '@test/support/createTestServices';
@@ -65,6 +66,17 @@ it('names the cause when the imported file is not an export', async () => {
   await pressButton('Import');
 
   expect(await screen.findByText(/not a Poshdeck export/)).toBeOnTheScreen();
+});
+
+it('refuses an export file over the limit without reading it', async () => {
+  const { services } = await openScreen('Settings');
+  const readBytes = jest.fn();
+  services.files.pickFiles.mockResolvedValue([{ name: 'a.json', byteCount: MAX_TRANSFER_FILE_BYTES + 1, readBytes }]);
+
+  await pressButton('Import');
+
+  expect(await screen.findByText(/64 MB at most/)).toBeOnTheScreen();
+  expect(readBytes).not.toHaveBeenCalled();
 });
 
 it('forgets a trusted host key', async () => {
