@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 
 import { GatewayRemoteSession } from '@/services/remote/gateway/GatewayRemoteSession';
 import { createServer } from '@test/support/createServer';
@@ -73,7 +73,7 @@ describe('the Console of a gateway', () => {
     const { insertCommand } = await openFallbackConsole();
 
     await insertCommand('Get-Date');
-    fireEvent.press(screen.getByLabelText('History'));
+    await userEvent.press(screen.getByLabelText('History'));
 
     expect(await screen.findByText(/Result unknown/)).toBeOnTheScreen();
   });
