@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -11,7 +10,6 @@ import type { Server } from '@/services/storage/serverSchema';
 import { isSessionOpen } from '@/stores/sessions/sessionReducer';
 import { compareSortKeys, sortByName } from '@/utils/sortByName';
 
-import { ListCell } from './ListCell';
 import { OfflineBanner } from './OfflineBanner';
 import { AppText } from './ui/AppText';
 import { EmptyState } from './ui/EmptyState';
@@ -21,6 +19,7 @@ import { SearchField } from './ui/SearchField';
 import { Sheet } from './ui/Sheet';
 import { TagChip } from './ui/TagChip';
 import { useActionAfterClose } from './ui/useActionAfterClose';
+import { VirtualList } from './ui/VirtualList';
 
 /** More servers than this get a search field and a virtualised list. */
 const MAX_SHORT_LIST_LENGTH = 6;
@@ -80,13 +79,10 @@ export function ServerPickerSheet({ isVisible, title, onClose, onSelect }: Serve
       {isLongList ? (
         <>
           <SearchField placeholder="Search servers" value={searchText} onChangeText={setSearchText} />
-          <FlashList
+          <VirtualList
             data={items}
-            CellRendererComponent={ListCell}
             keyExtractor={({ server }) => server.id}
             renderItem={({ item }) => <View style={styles.row}>{renderItem(item)}</View>}
-            keyboardShouldPersistTaps="handled"
-            maintainVisibleContentPosition={{ disabled: true }}
             ListEmptyComponent={<EmptyState icon="magnify" title="No matching servers" message="Try another name." />}
           />
         </>

@@ -67,12 +67,12 @@ test('reference pages', async ({ app, page }) => {
 test('custom help', async ({ app, page }) => {
   await reference.openCustomHelp();
   await captureScreen(page, 'custom-help-empty');
-  await reference.placeSharedFile('Warehouse.Inventory.Commands.dll-Help.xml', WIDGET_MAML);
-  await reference.placeSharedFile('Broken-help.xml', MALFORMED_MAML);
-  await reference.placeSharedFile('aliases.csv', '"gw","Get-Widget","","None"');
+  await reference.writeSharedFile('Warehouse.Inventory.Commands.dll-Help.xml', WIDGET_MAML);
+  await reference.writeSharedFile('Broken-help.xml', MALFORMED_MAML);
+  await reference.writeSharedFile('aliases.csv', '"gw","Get-Widget","","None"');
   await app.pressButton('Rebuild Cache');
   await expect(page.getByText('1 file could not be read')).toBeVisible();
-  await reference.placeSharedFile('about_Warehouse.help.txt', 'TOPIC\n    about_Warehouse');
+  await reference.writeSharedFile('about_Warehouse.help.txt', 'TOPIC\n    about_Warehouse');
   await app.pressButton('Back');
   await app.pressButton(/Custom help/);
   await captureScreen(page, 'custom-help-files');

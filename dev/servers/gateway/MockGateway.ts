@@ -29,7 +29,7 @@ function readCookie(request: IncomingMessage, name: string): string | undefined 
   return pairs.find(([cookieName]) => cookieName === name)?.[1];
 }
 
-function redirect(response: ServerResponse, location: string, cookies: string[] = []): void {
+function sendRedirect(response: ServerResponse, location: string, cookies: string[] = []): void {
   const attributes = '; path=/; HttpOnly; SameSite=Lax';
   response.writeHead(302, { location, 'set-cookie': cookies.map((cookie) => cookie + attributes) }).end();
 }
@@ -68,10 +68,10 @@ export class MockGateway {
 
     switch (pathname) {
       case `${applicationPath}/`:
-        if (session) return redirect(response, `${pageDirectory}/console.aspx`);
-        return redirect(response, options.redirectUrl ?? `${applicationPath}/default.aspx${returnQuery}`);
+        if (session) return sendRedirect(response, `${pageDirectory}/console.aspx`);
+        return sendRedirect(response, options.redirectUrl ?? `${applicationPath}/default.aspx${returnQuery}`);
       case `${applicationPath}/default.aspx`:
-        return redirect(response, `${pageDirectory}/logon.aspx${returnQuery}`, [
+        return sendRedirect(response, `${pageDirectory}/logon.aspx${returnQuery}`, [
           `ASP.NET_SessionId=${randomUUID()}`,
           '.redirect.=1',
         ]);
@@ -84,7 +84,7 @@ export class MockGateway {
       case `${pageDirectory}/error.aspx`:
         return this.sendPage(response, renderPage('An unexpected error occurred.'), 500);
       case `${pageDirectory}/console.aspx`:
-        if (!session) return redirect(response, `${applicationPath}/`);
+        if (!session) return sendRedirect(response, `${applicationPath}/`);
         return this.sendPage(response, renderConsolePage(session.variant));
     }
 
@@ -126,7 +126,7 @@ export class MockGateway {
     if (form.get('__VIEWSTATE') === this.savedSessionsViewState) return this.openSession(response, 'blocks');
     this.signInForms.push(form);
     const getField = (name: string): string => form.get(FIELD_PREFIX + name) ?? '';
-    const refuse = (message: string): void => this.sendPage(response, renderSignInPage(this.viewState, message));
+    const refuseSignIn = (message: string): void => this.sendPage(response, renderSignInPage(this.viewState, message));
     const computerName = getField('targetNodeTextBox');
 
     if (
@@ -134,12 +134,12 @@ export class MockGateway {
       !getField('ButtonLogOn') ||
       ['', 'fault'].includes(computerName)
     ) {
-      return redirect(response, `${this.pageDirectory}/error.aspx`);
+      return sendRedirect(response, `${this.pageDirectory}/error.aspx`);
     }
     if (getField('userNameTextBox') !== this.username || getField('passwordTextBox') !== this.password) {
-      return refuse(SIGN_IN_MESSAGES.wrongPassword);
+      return refuseSignIn(SIGN_IN_MESSAGES.wrongPassword);
     }
-    if (this.sessions.size >= MAX_SESSIONS_PER_USER) return refuse(SIGN_IN_MESSAGES.sessionLimit);
+    if (this.sessions.size >= MAX_SESSIONS_PER_USER) return refuseSignIn(SIGN_IN_MESSAGES.sessionLimit);
 
     const languageMode = getField('configurationNameTextBox') === 'Restricted' ? 'NoLanguage' : 'FullLanguage';
     switch (computerName) {
@@ -147,7 +147,7 @@ export class MockGateway {
       case 'denied':
       case 'offline':
       case 'localized':
-        return refuse(SIGN_IN_MESSAGES[computerName]);
+        return refuseSignIn(SIGN_IN_MESSAGES[computerName]);
       case 'saved':
         return this.sendPage(response, renderSavedSessionsPage(this.savedSessionsViewState));
       case 'transcript':
@@ -161,7 +161,7 @@ export class MockGateway {
   private openSession(response: ServerResponse, variant: ConsoleVariant, languageMode = 'FullLanguage'): void {
     const session = new MockSession(this.pool, variant, languageMode);
     this.sessions.set(session.id, session);
-    redirect(response, `${this.applicationPath}/`, [`${AUTHENTICATION_COOKIE}=${session.id}`]);
+    sendRedirect(response, `${this.applicationPath}/`, [`${AUTHENTICATION_COOKIE}=${session.id}`]);
   }
 
   private sendPage(response: ServerResponse, html: string, statusCode = 200): void {

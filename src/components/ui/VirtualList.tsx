@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-import { ListCell } from '../ListCell';
+import { ListCell } from './ListCell';
 
 export type VirtualListHandle<Item> = FlashListRef<Item>;
 

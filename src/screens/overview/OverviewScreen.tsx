@@ -32,7 +32,7 @@ export function OverviewScreen({ route, navigation }: RootScreenProps<'Overview'
   const server = useStore(servers, (state) => state.getServer(serverId));
   const session = useStore(sessions, (state) => selectSession(state, serverId));
   const canQuery = useCanQueryServer(serverId);
-  const { overview, updatedAt, refresh } = useOverview(serverId, useIsFocused());
+  const { overview, updatedAt, refreshOverview } = useOverview(serverId, useIsFocused());
 
   useConnectOnMount(serverId);
 
@@ -58,7 +58,7 @@ export function OverviewScreen({ route, navigation }: RootScreenProps<'Overview'
       );
     }
     return (
-      <ScrollContent refreshControl={<PullToRefresh refreshing={false} onRefresh={refresh} />}>
+      <ScrollContent refreshControl={<PullToRefresh refreshing={false} onRefresh={refreshOverview} />}>
         {session.state === 'running' && <ServerBusyBanner onOpenConsole={openConsole} />}
         {system && (
           <AppText variant="caption" color="textSecondary">
@@ -80,7 +80,7 @@ export function OverviewScreen({ route, navigation }: RootScreenProps<'Overview'
           preservesCase
           subtitle={status ? `Overview · ${status}` : 'Overview'}
           onBack={() => navigation.goBack()}
-          trailing={<IconButton icon="refresh" label="Refresh" isDisabled={!isIdle} onPress={refresh} />}
+          trailing={<IconButton icon="refresh" label="Refresh" isDisabled={!isIdle} onPress={refreshOverview} />}
         />
       }
     >

@@ -9,7 +9,7 @@ interface OverviewState {
   overview: Overview;
   /** When the last reading finished, in milliseconds since the epoch. `null` until the requested one has. */
   updatedAt: number | null;
-  refresh: () => void;
+  refreshOverview: () => void;
 }
 
 /** Reads the overview whenever the server becomes idle. Earlier values stay until they are replaced. */
@@ -33,10 +33,10 @@ export function useOverview(serverId: string, isFocused: boolean): OverviewState
     return () => controller.abort();
   }, [queries, isFocused, refreshCount]);
 
-  function refresh(): void {
+  function refreshOverview(): void {
     setUpdatedAt(null);
     setRefreshCount(refreshCount + 1);
   }
 
-  return { overview, updatedAt, refresh };
+  return { overview, updatedAt, refreshOverview };
 }

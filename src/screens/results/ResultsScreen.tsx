@@ -98,7 +98,7 @@ export function ResultsScreen({ route, navigation }: RootScreenProps<'Results'>)
           {result.error instanceof UserFacingError ? (
             <Button label="Open Console" onPress={openConsole} />
           ) : (
-            <Button label="Try again" onPress={result.retry} />
+            <Button label="Try again" onPress={result.retryQuery} />
           )}
         </EmptyState>
       );

@@ -103,7 +103,7 @@ export function RowSheet(props: RowSheetProps): ReactElement {
   function renderFooter(): ReactElement | null {
     if (details.error !== undefined) {
       const message = getUserMessage(details.error, 'Check the connection, then try again.');
-      const retry = { label: 'Try again', onPress: details.retry };
+      const retry = { label: 'Try again', onPress: details.retryQuery };
       return <StatusBanner tone="error" title="Could not read every property" message={message} actions={[retry]} />;
     }
     if (!details.value) {

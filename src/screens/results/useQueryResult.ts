@@ -4,7 +4,7 @@ interface QueryResult<Value> {
   /** `value` and `error` are both absent while the query runs. */
   value?: Value;
   error?: unknown;
-  retry: () => void;
+  retryQuery: () => void;
 }
 
 /** Runs `query` whenever its identity changes, and aborts it when its result is no longer needed. */
@@ -21,10 +21,10 @@ export function useQueryResult<Value>(query: (signal: AbortSignal) => Promise<Va
     return () => controller.abort();
   }, [query, attemptCount]);
 
-  function retry(): void {
+  function retryQuery(): void {
     setOutcome(null);
     setAttemptCount(attemptCount + 1);
   }
 
-  return outcome?.query === query ? { value: outcome.value, error: outcome.error, retry } : { retry };
+  return outcome?.query === query ? { value: outcome.value, error: outcome.error, retryQuery } : { retryQuery };
 }

@@ -22,8 +22,8 @@ export function exportTable(format: ExportFormat, columns: TableColumn[], rowInd
   const rows = rowIndexes.map((rowIndex) => columns.map((column) => getExportValue(column.cells[rowIndex] ?? null)));
   if (format === 'csv') {
     // Quoting all text keeps a semicolon from starting a new cell where a spreadsheet takes it for the delimiter.
-    const quotes = (value: unknown): boolean => typeof value === 'string';
-    const text = unparse({ fields, data: rows }, { escapeFormulae: FORMULA_START, quotes });
+    const shouldQuote = (value: unknown): boolean => typeof value === 'string';
+    const text = unparse({ fields, data: rows }, { escapeFormulae: FORMULA_START, quotes: shouldQuote });
     return { name: 'results.csv', mimeType: 'text/csv', bytes: new TextEncoder().encode(BYTE_ORDER_MARK + text) };
   }
   const objects = rows.map((row) => Object.fromEntries(fields.map((name, index) => [name, row[index]])));

@@ -58,7 +58,7 @@ test('check 5: a related link opens its topic, and Back returns', async ({ app }
 });
 
 test('check 9: a shared help file becomes a topic tagged Custom', async ({ app, page }) => {
-  await reference.placeSharedFile('Widget-help.xml', WIDGET_MAML);
+  await reference.writeSharedFile('Widget-help.xml', WIDGET_MAML);
   await reference.openCustomHelp();
 
   await app.pressButton('Rebuild Cache');
@@ -70,7 +70,7 @@ test('check 9: a shared help file becomes a topic tagged Custom', async ({ app, 
 });
 
 test('check 10: a malformed file is invalid, and the other topics remain', async ({ app, page }) => {
-  await reference.placeSharedFile('Broken-help.xml', MALFORMED_MAML);
+  await reference.writeSharedFile('Broken-help.xml', MALFORMED_MAML);
   await reference.openCustomHelp();
 
   await app.pressButton('Rebuild Cache');

@@ -59,7 +59,7 @@ export class ReferenceDriver {
   }
 
   /** Does what copying a file with the Files app or Finder does on a phone. */
-  async placeSharedFile(name: string, text: string) {
+  async writeSharedFile(name: string, text: string) {
     await this.page.evaluate(
       (file) =>
         new Promise((resolve) => {

@@ -8,6 +8,7 @@ export { expect };
 
 export const test = baseTest.extend<{ app: AppDriver }, { preview: PreviewServer }>({
   preview: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's dependencies from this pattern.
     async ({}, provide) => {
       const preview = await startPreviewServer();
       await provide(preview);

@@ -1,9 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type NativeScrollEvent } from 'react-native';
 import { useStore } from 'zustand';
 
-import { ListCell } from '@/components/ListCell';
+import { VirtualList, type VirtualListHandle } from '@/components/ui/VirtualList';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconButton } from '@/components/ui/IconButton';
@@ -40,7 +39,7 @@ interface OutputPaneProps {
 export function OutputPane({ serverId, session, search, onOpenBlockMenu }: OutputPaneProps): ReactElement {
   const output = useStore(useStores().sessions, (state) => selectOutput(state, serverId));
   const outputWindow = useOutputWindow(output.lines);
-  const listRef = useRef<FlashListRef<OutputLine>>(null);
+  const listRef = useRef<VirtualListHandle<OutputLine>>(null);
   const lastScroll = useRef({ offset: 0, scrollRange: 0 });
   const panPosition = usePanPosition();
   const copyText = useCopyText();
@@ -143,14 +142,13 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
 
   return (
     <View style={styles.pane} onLayout={scrollToEndIfFollowing}>
-      <FlashList
+      <VirtualList
         ref={listRef}
         role="log"
         aria-label="Output"
         aria-live="off"
         tabIndex={0}
         data={rows}
-        CellRendererComponent={ListCell}
         keyExtractor={(line) => String(line.id)}
         getItemType={(line) => line.kind}
         renderItem={({ item, index }) => renderRow(item, index)}
@@ -162,7 +160,6 @@ export function OutputPane({ serverId, session, search, onOpenBlockMenu }: Outpu
           if (!isFollowing && !hasOldestRow) outputWindow.showOlderRows();
         }}
         onStartReachedThreshold={1}
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           hasOldestRow && output.droppedLineCount > 0 ? (

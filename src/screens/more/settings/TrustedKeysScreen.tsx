@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { format } from 'date-fns';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,6 +12,7 @@ import { EmptyState } from '@/components/ui/EmptyState';
 import { Panel } from '@/components/ui/Panel';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenHeader } from '@/components/ui/ScreenHeader';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { useStores } from '@/contexts/AppContext';
 import { useSheetTarget } from '@/hooks/useSheetTarget';
@@ -75,7 +75,7 @@ export function TrustedKeysScreen(): ReactElement {
           message="A key appears here once you confirm an SSH server’s fingerprint."
         />
       ) : (
-        <FlashList
+        <VirtualList
           data={entries}
           keyExtractor={({ server }) => server.id}
           renderItem={renderEntry}

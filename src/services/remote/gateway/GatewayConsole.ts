@@ -19,7 +19,7 @@ const OUTPUT_DROPPED_MESSAGE = 'The gateway’s page discarded this output befor
 interface ActiveLine {
   parser: MarkedOutputParser;
   cancel(): void;
-  settle(result: CommandResult): void;
+  finishCommand(result: CommandResult): void;
 }
 
 function createMarkerId(): string {
@@ -38,9 +38,9 @@ export class GatewayConsole {
   ) {
     driver.on('message', (message) => {
       if (message.type === 'output') this.activeLine?.parser.addText(message.text);
-      if (message.type === 'cancelled' && this.isInterrupted) this.activeLine?.settle({ status: 'cancelled' });
+      if (message.type === 'cancelled' && this.isInterrupted) this.activeLine?.finishCommand({ status: 'cancelled' });
     });
-    driver.on('close', () => this.activeLine?.settle({ status: 'unknown' }));
+    driver.on('close', () => this.activeLine?.finishCommand({ status: 'unknown' }));
   }
 
   /** Finds the page's output element, defines the server functions, and checks one command through them. */
@@ -51,7 +51,7 @@ export class GatewayConsole {
     this.driver.callAgent('watchOutput', firstResult, secondResult);
 
     let output = '';
-    const timer = setTimeout(() => this.activeLine?.settle({ status: 'unknown' }), this.replyTimeoutMs);
+    const timer = setTimeout(() => this.activeLine?.finishCommand({ status: 'unknown' }), this.replyTimeoutMs);
     const { status } = await this.run(SELF_TEST_COMMAND, (_stream, text) => (output += text));
     clearTimeout(timer);
     return status === 'ok' && output === SELF_TEST_OUTPUT;
@@ -97,7 +97,7 @@ export class GatewayConsole {
       let hasBegun = false;
       let timer: ReturnType<typeof setTimeout> | undefined;
 
-      const settle = (result: CommandResult): void => {
+      const finishCommand = (result: CommandResult): void => {
         clearTimeout(timer);
         this.activeLine = null;
         resolve(result);
@@ -105,7 +105,7 @@ export class GatewayConsole {
       const startReplyTimer = (): void => {
         timer = setTimeout(() => {
           this.driver.callAgent('withdrawLine');
-          settle({ status: 'unknown' });
+          finishCommand({ status: 'unknown' });
         }, this.replyTimeoutMs);
       };
       // Before the begin marker there may be nothing to cancel yet, and the command would then run regardless.
@@ -121,11 +121,11 @@ export class GatewayConsole {
       };
       const handleEnd = (result: CommandResult): void => {
         if (!hasBegun) onText('warning', OUTPUT_DROPPED_MESSAGE);
-        settle(result);
+        finishCommand(result);
       };
 
       const parser = new MarkedOutputParser(markerId, { onBegin: handleBegin, onText, onEnd: handleEnd });
-      this.activeLine = { parser, cancel, settle };
+      this.activeLine = { parser, cancel, finishCommand };
       startReplyTimer();
       this.driver.callAgent('submitLine', template(markerId), null);
     });

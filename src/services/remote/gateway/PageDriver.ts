@@ -104,16 +104,16 @@ export class PageDriver extends EventEmitter<PageDriverEvents> {
   ): Promise<Extract<PageMessage, { type: Type }> | null> {
     if (this.isClosed) return Promise.resolve(null);
     return new Promise((resolve) => {
-      const settle = (message: Extract<PageMessage, { type: Type }> | null = null): void => {
+      const finishWait = (message: Extract<PageMessage, { type: Type }> | null = null): void => {
         clearTimeout(timer);
-        this.off('message', handleMessage).off('close', settle);
+        this.off('message', handleMessage).off('close', finishWait);
         resolve(message);
       };
       const handleMessage = (message: PageMessage): void => {
-        if (message.type === type) settle(message as Extract<PageMessage, { type: Type }>);
+        if (message.type === type) finishWait(message as Extract<PageMessage, { type: Type }>);
       };
-      const timer = setTimeout(() => settle(), timeoutMs);
-      this.on('message', handleMessage).on('close', settle);
+      const timer = setTimeout(() => finishWait(), timeoutMs);
+      this.on('message', handleMessage).on('close', finishWait);
     });
   }
 

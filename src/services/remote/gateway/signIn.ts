@@ -25,7 +25,7 @@ export function signIn(
     let timer = startTimer();
 
     function startTimer(): ReturnType<typeof setTimeout> {
-      return setTimeout(() => settle({ kind: 'timeout' }), timeoutMs);
+      return setTimeout(() => finishSignIn({ kind: 'timeout' }), timeoutMs);
     }
 
     function submitForm(): void {
@@ -37,29 +37,29 @@ export function signIn(
           timer = startTimer();
           driver.callAgent('submitSignInForm', values);
         },
-        (error: SessionError) => settle(error.failure),
+        (error: SessionError) => finishSignIn(error.failure),
       );
     }
 
-    function settle(failure?: SessionFailure): void {
+    function finishSignIn(failure?: SessionFailure): void {
       isSettled = true;
       clearTimeout(timer);
-      driver.off('reply', handleReply).off('failure', settle).off('close', handleClose);
+      driver.off('reply', handleReply).off('failure', finishSignIn).off('close', handleClose);
       if (failure) reject(new SessionError(failure));
       else resolve();
     }
 
     function handleClose(): void {
-      settle({ kind: 'cancelled' });
+      finishSignIn({ kind: 'cancelled' });
     }
 
     function handleReply(reply: GatewayReply): void {
       const classification = classifyGatewayReply(reply);
       if (classification.kind === 'failure') {
-        settle(classification.failure);
+        finishSignIn(classification.failure);
       } else if (classification.kind === 'console') {
         // A console that needed no sign-in belongs to the cookie of another connection, maybe to another computer.
-        settle(hasSubmittedForm || hasShownPage ? undefined : FOREIGN_CONSOLE);
+        finishSignIn(hasSubmittedForm || hasShownPage ? undefined : FOREIGN_CONSOLE);
       } else if (classification.kind === 'signInForm' && !hasSubmittedForm) {
         hasSubmittedForm = true;
         submitForm();
@@ -70,6 +70,6 @@ export function signIn(
       }
     }
 
-    driver.on('reply', handleReply).on('failure', settle).on('close', handleClose);
+    driver.on('reply', handleReply).on('failure', finishSignIn).on('close', handleClose);
   });
 }
