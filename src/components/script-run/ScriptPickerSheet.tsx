@@ -68,7 +68,7 @@ export function ScriptPickerSheet({ isVisible, onClose, onSelect }: ScriptPicker
                 </ListCard>
               </View>
             )}
-            ListEmptyComponent={<EmptyState icon="magnify" title="No scripts match" message="Try another word." />}
+            ListEmptyComponent={<EmptyState icon="magnify" title="No matching scripts" message="Try another word." />}
           />
         </>
       ) : (

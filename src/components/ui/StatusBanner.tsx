@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 
 import { colors, radii, spacing, type ColorName } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -28,6 +29,7 @@ const TONES: Record<BannerTone, { color: ColorName; icon: IconName }> = {
 
 export function StatusBanner({ tone, title, message, icon, actions = [], children }: StatusBannerProps): ReactElement {
   const { color, icon: toneIcon } = TONES[tone];
+  const isShortWindow = useIsShortWindow();
   return (
     <View
       role={tone === 'error' ? 'alert' : 'status'}
@@ -53,7 +55,7 @@ export function StatusBanner({ tone, title, message, icon, actions = [], childre
         </View>
       </View>
       {actions.length > 0 && (
-        <View style={[styles.actions, message !== undefined && styles.actionsBelow]}>
+        <View style={[styles.actions, message !== undefined && !isShortWindow && styles.actionsBelow]}>
           {actions.map((action) => (
             <Button key={action.label} variant="plain" {...action} />
           ))}

@@ -1,9 +1,10 @@
 import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { SearchField } from '@/components/ui/SearchField';
 import { SegmentedControl } from '@/components/ui/SegmentedControl';
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { topicEntrySchema, type TopicKind } from '@/services/reference/HelpTopic';
 
 import { SearchResults } from './SearchResults';
@@ -14,12 +15,8 @@ const SEGMENTS = topicEntrySchema.shape.kind.options.map((kind) => ({
   label: TOPIC_KIND_LABELS[kind].segment,
 }));
 
-/** Below this window height, the segments and the search field share a row. */
-const SHORT_WINDOW_HEIGHT = 480;
-
 export function ReferenceBrowser(): ReactElement {
-  const { width, height } = useWindowDimensions();
-  const isShortWindow = height < SHORT_WINDOW_HEIGHT && width > height;
+  const isShortWindow = useIsShortWindow();
   const [kind, setKind] = useState<TopicKind>('cmdlet');
   const [searchText, setSearchText] = useState('');
   const [isSearchingAllText, setIsSearchingAllText] = useState(false);

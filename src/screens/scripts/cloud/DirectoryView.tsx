@@ -3,6 +3,7 @@ import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { OfflineBanner } from '@/components/OfflineBanner';
 import { AppText } from '@/components/ui/AppText';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { IconTile } from '@/components/ui/IconTile';
@@ -44,7 +45,8 @@ interface DirectoryViewProps {
 
 export function DirectoryView(props: DirectoryViewProps): ReactElement {
   const { account, directory, renderFile, linkedRevisions, onOpenDirectory, onOpenParent } = props;
-  const isAvailable = useIsOnline() && account.status === 'linked';
+  const isOnline = useIsOnline();
+  const isAvailable = isOnline && account.status === 'linked';
   const isFocused = useIsFocused();
   const listing = useDirectoryListing(account.id, directory, { isEnabled: isAvailable && isFocused, linkedRevisions });
   const {
@@ -101,6 +103,7 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
           onOpenParent={onOpenParent}
           onRefresh={isAvailable && status !== 'loading' ? listing.reload : undefined}
         />
+        {!isOnline && <OfflineBanner message="This folder loads when you are back online." />}
         {(usableEntries.length >= MIN_SEARCHABLE_ENTRY_COUNT || searchText !== '') && (
           <SearchField placeholder="Search this folder" value={searchText} onChangeText={setSearchText} />
         )}

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { ExpiredAccountBanner } from '@/components/cloud/ExpiredAccountBanner';
 import { LinkingBanner } from '@/components/cloud/LinkingBanner';
 import { useAccountLinking } from '@/components/cloud/useAccountLinking';
-import { OfflineBanner } from '@/components/OfflineBanner';
 import { StatusBanner } from '@/components/ui/StatusBanner';
 import { spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -27,7 +26,8 @@ export function ListingBanner({ account, listing }: ListingBannerProps): ReactEl
   const linking = useAccountLinking();
 
   function renderBanner(): ReactElement | null {
-    if (!isOnline) return <OfflineBanner message="This folder loads when you are back online." />;
+    // DirectoryView shows the offline banner above the list, where it cannot scroll out of view.
+    if (!isOnline) return null;
     if (account.status === 'expired') {
       return (
         <>
