@@ -72,5 +72,5 @@ const styles = StyleSheet.create({
     borderColor: applyOpacity(colors.error, 0.45),
     backgroundColor: applyOpacity(colors.error, 0.08),
   },
-  plain: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
+  plain: { minWidth: sizes.touchTarget, minHeight: sizes.touchTarget, paddingHorizontal: spacing.sm },
 });
