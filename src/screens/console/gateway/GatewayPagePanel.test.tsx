@@ -1,4 +1,4 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, fireEventAsync, screen } from '@testing-library/react-native';
 
 import { GatewayRemoteSession } from '@/services/remote/gateway/GatewayRemoteSession';
 import { createServer } from '@test/support/createServer';
@@ -57,7 +57,7 @@ describe('the Console of a gateway', () => {
     fireEvent.press(screen.getByText('Show gateway page'));
     expect(screen.getByText('Gateway page')).toBeOnTheScreen();
 
-    fireEvent.press(screen.getByText('Hide'));
+    await fireEventAsync.press(screen.getByText('Hide'));
     expect(screen.queryByText('Gateway page')).toBeNull();
   });
 
@@ -73,7 +73,7 @@ describe('the Console of a gateway', () => {
     const { insertCommand } = await openFallbackConsole();
 
     await insertCommand('Get-Date');
-    await userEvent.press(screen.getByLabelText('History'));
+    fireEvent.press(screen.getByLabelText('History'));
 
     expect(await screen.findByText(/Result unknown/)).toBeOnTheScreen();
   });
