@@ -4,17 +4,45 @@ import { addGroupedServer } from '@test/e2e/support/MultiRunDriver';
 
 import { captureScreen } from './captureScreen';
 
-const SERVER_GROUPS = { 'DC-01': 'Production', 'Print server': 'Production', 'SQL-02': 'Production', Build: 'Staging' };
+const SERVER_GROUPS = {
+  'DC-01': 'Production',
+  'Print server': 'Production',
+  'SQL-02': 'Production',
+  Build: 'Staging',
+  'Test lab': 'Staging',
+};
 
 /** Invented rows, so that the picture shows nothing of the computer that ran it. */
 const SERVICE_MOCK = `function Get-Service {
-    'Running,BITS,Background Intelligent Transfer', 'Running,Dhcp,DHCP Client', 'Running,Dnscache,DNS Client',
+    'Running,BITS,Background Transfer', 'Running,Dhcp,DHCP Client', 'Running,Dnscache,DNS Client',
     'Running,EventLog,Windows Event Log', 'Running,Netlogon,Netlogon', 'Running,Schedule,Task Scheduler',
     'Stopped,Spooler,Print Spooler', 'Running,sshd,OpenSSH SSH Server', 'Running,W32Time,Windows Time',
     'Stopped,W3SVC,Web Publishing', 'Running,WinDefend,Microsoft Defender', 'Running,Winmgmt,Windows Management',
     'Running,WinRM,Remote Management', 'Stopped,wuauserv,Windows Update' |
         ConvertFrom-Csv -Header Status, Name, DisplayName
 }`;
+
+const SAMPLE_SCRIPT = `# Lists volumes that are nearly full
+param(
+    [ValidateRange(1, 100)]
+    [int] $MinimumFreePercent = 15
+)
+
+$volumes = Get-Volume |
+    Where-Object Size -gt 0
+
+foreach ($volume in $volumes) {
+    $free = 100 * $volume.SizeRemaining /
+        $volume.Size
+    if ($free -lt $MinimumFreePercent) {
+        Write-Warning "Low: $free %"
+        [pscustomobject] @{
+            Drive = $volume.DriveLetter
+            Free  = [math]::Round($free)
+        }
+    }
+}
+`;
 
 // docs/images/screens.png joins the four 390 pt captures of this file.
 test('README servers and console', async ({ app, page }) => {
@@ -53,7 +81,7 @@ test('README table and editor', async ({ app, page, scripts }) => {
   await captureScreen(page, 'readme-table');
 
   await scripts.open();
-  await scripts.openScript('Get-LowDisk.ps1');
-  await scripts.chooseMenuItem('Wrap long lines');
+  await scripts.importAndOpenScript('Get-FullVolume.ps1', SAMPLE_SCRIPT);
+  await expect(page.getByText(/^Imported/)).toBeHidden();
   await captureScreen(page, 'readme-editor');
 });

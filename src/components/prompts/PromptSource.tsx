@@ -22,5 +22,5 @@ export function PromptSource({ serverName }: { serverName: string }): ReactEleme
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  name: { flex: 1 },
+  name: { flex: 1, minWidth: 0 },
 });

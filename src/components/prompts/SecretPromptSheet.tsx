@@ -68,7 +68,7 @@ export function SecretPromptSheet(props: PromptSheetProps<SecretPrompt>): ReactE
       )}
       {canRemember && (
         <SwitchRow
-          label={`Remember ${secretName}`}
+          label={isKey ? 'Remember key' : 'Remember password'}
           description="Kept in this phone’s secure storage"
           value={shouldRemember}
           onChange={setShouldRemember}

@@ -23,7 +23,7 @@ export function TagChip({ label, color = 'accent', preservesCase }: TagChipProps
 }
 
 const styles = StyleSheet.create({
-  chip: { paddingHorizontal: 6, paddingVertical: 1, borderRadius: radii.chip, borderWidth: 1 },
+  chip: { maxWidth: '100%', paddingHorizontal: 6, paddingVertical: 1, borderRadius: radii.chip, borderWidth: 1 },
   label: { letterSpacing: 0.3 },
   verbatim: { textTransform: 'none' },
 });

@@ -28,7 +28,10 @@ function describeImport({ serverCount, scriptCount, skippedCount }: ImportSummar
   ];
   return {
     tone: 'success',
-    title: `Imported ${formatCount(serverCount, 'server')} and ${formatCount(scriptCount, 'script')}`,
+    title:
+      serverCount + scriptCount === 0
+        ? 'Nothing new to import'
+        : `Imported ${formatCount(serverCount, 'server')} and ${formatCount(scriptCount, 'script')}`,
     message: notes.filter(Boolean).join(' ') || undefined,
   };
 }
