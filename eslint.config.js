@@ -35,6 +35,7 @@ const WRAPPED_IMPORTS = [
     message: 'Use the design kit in components/ui.',
   },
   { name: 'react-native-modal', message: 'Use Sheet from components/ui.' },
+  { name: '@shopify/flash-list', importNames: ['FlashList'], message: 'Use VirtualList from components/ui.' },
 ];
 
 const MISSING_IN_HERMES = 'Hermes does not implement it.';
@@ -115,7 +116,7 @@ module.exports = defineConfig([
     rules: { 'no-restricted-imports': ['error', { paths: WRAPPED_IMPORTS, patterns: SOURCE_IMPORT_PATTERNS }] },
   },
   {
-    files: ['src/components/ui/{AppText,AppTextInput,Sheet}.tsx'],
+    files: ['src/components/ui/{AppText,AppTextInput,Sheet,VirtualList}.tsx'],
     rules: { 'no-restricted-imports': ['error', { patterns: SOURCE_IMPORT_PATTERNS }] },
   },
   {

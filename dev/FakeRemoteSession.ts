@@ -18,7 +18,10 @@ import type { Server } from '@/services/storage/serverSchema';
 
 import { runFakeCommand, type FakeHost } from './fakeCommands';
 
-export const FAKE_HOST_KEY = { keyType: 'ssh-ed25519', fingerprint: 'SHA256:uNiVztksCsDhcc0u9e8BujQXVUpKZIDTMczCvj3tD2s' };
+export const FAKE_HOST_KEY = {
+  keyType: 'ssh-ed25519',
+  fingerprint: 'SHA256:uNiVztksCsDhcc0u9e8BujQXVUpKZIDTMczCvj3tD2s',
+};
 
 /** Every fake host refuses this password. */
 export const REFUSED_PASSWORD = 'wrong';

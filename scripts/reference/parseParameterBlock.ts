@@ -20,7 +20,13 @@ const platyPs1Schema = z.object({
   Aliases: z.array(z.string()),
   AcceptedValues: z.array(z.string()).default([]),
   ParameterSets: z.array(
-    z.object({ Name: z.string(), IsRequired: z.string(), Position: z.string(), ValueFromPipeline: z.string(), ValueFromPipelineByPropertyName: z.string() }),
+    z.object({
+      Name: z.string(),
+      IsRequired: z.string(),
+      Position: z.string(),
+      ValueFromPipeline: z.string(),
+      ValueFromPipelineByPropertyName: z.string(),
+    }),
   ),
 });
 

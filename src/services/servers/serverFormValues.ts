@@ -12,7 +12,7 @@ export type ServerFields = Omit<
   'id' | 'createdAt' | 'secretRef' | 'lastConnectedAt' | 'trustedHostKey' | 'startMethod'
 >;
 
-export function getDefaultPort(protocol: Server['protocol'], settings: Settings): string {
+function getDefaultPort(protocol: Server['protocol'], settings: Settings): string {
   return String(protocol === 'ssh' ? settings.defaultSshPort : settings.defaultGatewayPort);
 }
 

@@ -14,7 +14,11 @@ it.each([
   ['a newer format', { ...HEADER, version: 2 }, 'newer Poshdeck'],
   ['a missing list', { ...HEADER, servers: [] }, 'list of scripts'],
   ['an invalid field', { ...HEADER, servers: [createServer({ port: 0 })], scripts: [] }, 'port of entry 1 in servers'],
-  ['a host with a user part', { ...HEADER, servers: [createServer({ host: 'a.test@b.test' })], scripts: [] }, 'host of'],
+  [
+    'a host with a user part',
+    { ...HEADER, servers: [createServer({ host: 'a.test@b.test' })], scripts: [] },
+    'host of',
+  ],
   [
     'a gateway with a private key',
     { ...HEADER, servers: [createServer({ protocol: 'web', authMethod: 'key' })], scripts: [] },

@@ -1,5 +1,4 @@
 import { useIsFocused } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -12,6 +11,7 @@ import { LoadingPlaceholder } from '@/components/ui/LoadingPlaceholder';
 import { PullToRefresh } from '@/components/ui/PullToRefresh';
 import { SearchField } from '@/components/ui/SearchField';
 import { SEARCH_DEBOUNCE_MS } from '@/constants/limits';
+import { VirtualList } from '@/components/ui/VirtualList';
 import { spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/useDebouncedValue';
 import { useIsOnline } from '@/hooks/useIsOnline';
@@ -108,7 +108,7 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
           <SearchField placeholder="Search this folder" value={searchText} onChangeText={setSearchText} />
         )}
       </View>
-      <FlashList
+      <VirtualList
         // A new search starts at the top.
         key={searchTerm}
         tabIndex={0}
@@ -126,8 +126,6 @@ export function DirectoryView(props: DirectoryViewProps): ReactElement {
           ) : null
         }
         refreshControl={<PullToRefresh refreshing={wasPulled} onRefresh={reloadByPull} />}
-        maintainVisibleContentPosition={{ disabled: true }}
-        keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
       />
