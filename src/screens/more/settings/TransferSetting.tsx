@@ -89,11 +89,12 @@ export function TransferSetting(): ReactElement {
         One file holds your servers and scripts, without saved passwords, keys or history. Importing never overwrites
         anything.
       </AppText>
+      {/* Above the buttons, because the space below them may be off screen. */}
+      {outcome && <StatusBanner {...outcome} />}
       <ButtonRow>
         <Button icon="export-variant" label="Export" {...createButtonProps('export')} />
         <Button icon="import" label="Import" {...createButtonProps('import')} />
       </ButtonRow>
-      {outcome && <StatusBanner {...outcome} />}
     </Panel>
   );
 }
