@@ -1,7 +1,8 @@
 const baseConfig = require('./test/jest.base.config');
 
 module.exports = {
-  testTimeout: 30_000,
+  // The first test of a file also pays for transforming the modules that it loads lazily.
+  testTimeout: 120_000,
   workerIdleMemoryLimit: '1GB',
   projects: ['ios', 'android'].map((platform) => ({
     ...baseConfig,

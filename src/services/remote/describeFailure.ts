@@ -8,7 +8,10 @@ export interface FailureDescription {
 const DESCRIPTIONS: Record<SessionFailure['kind'], FailureDescription> = {
   offline: { title: 'No network – cannot connect', message: 'Join Wi-Fi or turn on mobile data.' },
   timeout: { title: 'Server did not respond', message: 'Check the host and port, and whether you need a VPN.' },
-  unreachable: { title: 'Could not reach the server', message: 'Check the host and port, and whether you need a VPN.' },
+  unreachable: {
+    title: 'Could not reach the server',
+    message: 'Check the host and port, whether you need a VPN, and that Poshdeck may use the local network.',
+  },
   cancelled: { title: 'Connection cancelled', message: 'Connect again when you are ready.' },
   signInRefused: { title: 'Sign-in refused', message: 'Check the username and enter the password again.' },
   passwordWithheld: {
