@@ -6,7 +6,7 @@ test('more and settings', async ({ app, page }) => {
   await app.open();
   await app.openTab('More');
   await captureScreen(page, 'more');
-  await app.pressButton(/^Trusted host keys/);
+  await app.pressButton(/^Trusted keys/);
   await captureScreen(page, 'more-trusted-keys');
   await app.pressButton('Back');
   await app.pressButton(/^About/);

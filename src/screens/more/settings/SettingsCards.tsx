@@ -27,7 +27,7 @@ export function SettingsCards(): ReactElement {
       />
       <MoreCard
         icon="shield-key-outline"
-        title="Trusted host keys"
+        title="Trusted keys"
         status={trustedKeyCount > 0 ? formatCount(trustedKeyCount, 'server') : 'None yet'}
         onPress={() => navigation.navigate('TrustedKeys')}
       />

@@ -80,7 +80,7 @@ it('refuses an export file over the limit without reading it', async () => {
 });
 
 it('forgets a trusted host key', async () => {
-  await openScreen('Trusted host keys');
+  await openScreen('Trusted keys');
 
   await pressButton('Forget');
   await pressButton('Forget key');
