@@ -6,7 +6,7 @@ function toCssColor(hexColor: string) {
   return `rgb(${[...Buffer.from(hexColor.slice(1), 'hex')].join(', ')})`;
 }
 
-test('a new script is coloured, saved and run on real PowerShell', async ({ app, page, scripts }) => {
+test('check 8: a new script is coloured, saved and run on real PowerShell', async ({ app, page, scripts }) => {
   await scripts.open();
   await scripts.createBlankScript();
 

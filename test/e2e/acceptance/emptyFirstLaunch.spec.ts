@@ -1,6 +1,6 @@
 import { expect, test } from '../support/fixtures';
 
-test('a fresh install shows each empty state, and Reference offers Download', async ({ app, page }) => {
+test('check 1: a fresh install shows each empty state, and Reference offers Download', async ({ app, page }) => {
   await app.open({ isSeeded: false });
   await expect(page.getByText('No servers yet')).toBeVisible();
 
