@@ -123,7 +123,7 @@ test.describe('a script with parameters', () => {
 
     await page
       .getByRole('dialog')
-      .getByText(/A\.ps1/)
+      .getByRole('button', { name: /^A\.ps1/ })
       .click();
 
     await expect(page.getByLabel('Name value', { exact: true })).toHaveValue("O’Brien'; $(1+1)");
