@@ -9,8 +9,12 @@ import { createLogin, SessionProbe } from './SessionProbe';
 import { installSkippableClock, skipToKeepaliveTimeout } from './skippableClock';
 import { startProxyForTest } from './testServers';
 
-/** The compressed size of PowerShell's greeting varies between processes. */
-const GREETING_VARIATION_BYTES = 100;
+/**
+ * The compressed size of PowerShell's greeting varies by about 600 bytes between processes. A fault must precede its
+ * end on every connection, so the stage ends a margin before the shortest of several samples.
+ */
+const GREETING_SAMPLE_COUNT = 5;
+const GREETING_MARGIN_BYTES = 300;
 
 let sshd: OpenSshServer;
 const stageOffsets = { versionLine: 0, signIn: 0, connected: 0 };
@@ -38,12 +42,16 @@ afterEach(() => jest.useRealTimers());
 
 describe('while connecting', () => {
   beforeAll(async () => {
-    const proxy = await startProxyForTest({ targetPort: sshd.port });
-    const probe = new SessionProbe();
-    probe.session.once('info', () => (stageOffsets.signIn = proxy.getByteCounts().toClient));
-    await probe.connect(createLogin(sshd, { port: proxy.port }));
-    stageOffsets.connected = proxy.getByteCounts().toClient - GREETING_VARIATION_BYTES;
-    await probe.session.close();
+    const connectedOffsets = [];
+    for (let index = 0; index < GREETING_SAMPLE_COUNT; index += 1) {
+      const proxy = await startProxyForTest({ targetPort: sshd.port });
+      const probe = new SessionProbe();
+      probe.session.once('info', () => (stageOffsets.signIn = proxy.getByteCounts().toClient));
+      await probe.connect(createLogin(sshd, { port: proxy.port }));
+      connectedOffsets.push(proxy.getByteCounts().toClient);
+      await probe.session.close();
+    }
+    stageOffsets.connected = Math.min(...connectedOffsets) - GREETING_MARGIN_BYTES;
   });
 
   describe.each([
