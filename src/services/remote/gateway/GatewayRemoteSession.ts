@@ -14,6 +14,7 @@ import type {
   SessionState,
   SignInGuard,
 } from '../RemoteSession';
+import { usesFileFeatures } from '../powershell/temporaryScriptFile';
 import { SessionError, type SessionFailure } from '../SessionFailure';
 import { checkSourceSize, checkStandaloneScript } from './checkSource';
 import { isConsolePage } from './classifyGatewayReply';
@@ -110,7 +111,7 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
     if (!this.console) return this.runSource(composeStandaloneScriptCall(script));
 
     if (Object.values(script.parameters).some(isPromptedArgument)) this.driver?.setPresentation('revealed');
-    return this.runSource(composeScriptCall(script));
+    return this.runSource(composeScriptCall(script), usesFileFeatures(script.body));
   }
 
   interrupt(): void {
@@ -153,17 +154,25 @@ export class GatewayRemoteSession extends EventEmitter<RemoteSessionEvents> impl
     return { status: 'error' };
   }
 
-  private async runSource(source: string): Promise<CommandResult> {
+  private async runSource(source: string, hasTemporaryFile = false): Promise<CommandResult> {
     this.setState('running');
-    this.lastRun = this.console ? this.runInConsole(this.console, source) : this.insertIntoPage(source);
+    this.lastRun = this.console
+      ? this.runInConsole(this.console, source, hasTemporaryFile)
+      : this.insertIntoPage(source);
     const result = await this.lastRun;
     if (this.state === 'running' && !this.closing) this.setState('connected');
     return result;
   }
 
-  private async runInConsole(gatewayConsole: GatewayConsole, source: string): Promise<CommandResult> {
+  private async runInConsole(
+    gatewayConsole: GatewayConsole,
+    source: string,
+    hasTemporaryFile: boolean,
+  ): Promise<CommandResult> {
     const timer = setInterval(() => this.checkConnection(), this.timeouts.reachabilityIntervalMs);
     const result = await gatewayConsole.run(source, (stream, text) => this.emit(stream, text));
+    // Stop can interrupt the removal of the file. Any later command completes it.
+    if (hasTemporaryFile && result.status === 'cancelled') await gatewayConsole.run('$null', () => undefined);
     clearInterval(timer);
     if (result.status === 'unknown' && !this.closing) await this.closeIfUnreachable();
     if (this.state === 'running' && !this.closing) {

@@ -13,6 +13,7 @@ import { WRITE_SCRIPT_FILE_SCRIPT } from '../powershell/scripts/writeScriptFileS
  *   ends one statement does not end the script, as it would directly inside `try`.
  * - The functions inherit the session's strict mode, so those that read optional properties turn it off.
  * - A script's temporary file is removed in Complete-PoshdeckCommand, which also runs after `exit`, `throw` and Stop.
+ *   Stop can also land inside that function, so the next command removes a file that remains.
  * - Stop can end the nested pipeline before the outer one, so its state decides whether the command was cancelled.
  * - Formatting has a pipeline of its own, which is flushed even after `exit` or `throw`.
  * - Windows PowerShell reports a native program's stderr as error records. They are shown but do not fail the command.
@@ -82,7 +83,13 @@ function global:Get-PoshdeckFailure($Record) {
   $Record.Exception.InnerException.ErrorRecord, $Record -ne $null | Select-Object -First 1;
 };
 
+function global:Remove-PoshdeckPendingFile {
+  $state = Get-Variable Poshdeck -Scope Global -ValueOnly -ErrorAction Ignore;
+  if ($state -and $state.ScriptPath) { Remove-PoshdeckScriptFile $state.ScriptPath; $state.ScriptPath = $null; };
+};
+
 function global:Start-PoshdeckCommand($Id, $Source) {
+  Remove-PoshdeckPendingFile;
   if ($Source -notmatch 'LASTEXITCODE') { $global:LASTEXITCODE = 0; };
   $global:Poshdeck = @{
     Id = $Id; Status = 'ok'; Position = '0:0'; IsFinished = $false; ScriptPath = $null;
@@ -101,7 +108,7 @@ function global:Complete-PoshdeckCommand {
   if ($exitCode -eq $Poshdeck.PreviousExitCode) { $exitCode = 0; };
   if ($exitCode) { $Poshdeck.Status = 'error'; };
   if (-not $Poshdeck.IsFinished) { $Poshdeck.Status = 'cancelled'; };
-  if ($Poshdeck.ScriptPath) { Remove-PoshdeckScriptFile $Poshdeck.ScriptPath; };
+  Remove-PoshdeckPendingFile;
   Write-PoshdeckMarker $Poshdeck.Id ('end:' + $Poshdeck.Status + ':' + [int]$exitCode + ':' + $Poshdeck.Position);
 };
 
